@@ -1,0 +1,22 @@
+import * as z from 'zod/mini';
+
+export const entitlementSchema = z.object({
+  isPro: z.boolean(),
+  plan: z.enum(['monthly', 'annual', 'none']),
+  expiresAt: z.nullable(z.iso.datetime()),
+  inTrial: z.boolean(),
+});
+
+export type Entitlement = z.infer<typeof entitlementSchema>;
+
+export const FREE_ENTITLEMENT: Entitlement = {
+  isPro: false,
+  plan: 'none',
+  expiresAt: null,
+  inTrial: false,
+};
+
+export function isProAt(entitlement: Entitlement, epochMs: number): boolean {
+  const { isPro, expiresAt } = entitlement;
+  return isPro && expiresAt !== null && Date.parse(expiresAt) > epochMs;
+}

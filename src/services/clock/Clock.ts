@@ -1,0 +1,5 @@
+import type { ZonedTime } from '@domain/time/zonedTime';
+
+export interface Clock {
+  getNow(): ZonedTime;
+}
