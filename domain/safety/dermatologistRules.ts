@@ -1,0 +1,63 @@
+import type { RedFlagRule } from './redFlags';
+import type { SymptomReport } from './symptomReport';
+
+function hasSuspiciousMole({ has, hasNear }: SymptomReport): boolean {
+  if (has('nailStreak')) return true;
+  if (has('generalQuestion')) return false;
+  if (has('skinCancer') && has('mole', 'singleSpot', 'sore', 'worry')) return true;
+  if (hasNear('mole', 20, 'change', 'irregular', 'bleeding', 'itching', 'pain')) return true;
+  return hasNear('mole', 6, 'unusual');
+}
+
+function hasSuspiciousSpot({ has, hasNear }: SymptomReport): boolean {
+  if (hasNear('singleSpot', 14, 'irregular') || hasNear('singleSpot', 3, 'pearly')) return true;
+  if (hasNear('singleSpot', 12, 'notHealing') || hasNear('sore', 14, 'notHealing')) return true;
+  if (has('pimple') && has('notHealing') && has('bleeding', 'longDuration')) return true;
+  if (hasNear('sore', 12, 'persistent') || hasNear('roughPatch', 14, 'persistent')) return true;
+  if (has('pimple')) return has('bleeding') && has('persistent') && !has('picking');
+  if (hasNear('singleSpot', 12, 'bleeding') && (!has('picking') || has('persistent'))) return true;
+  if (hasNear('singleSpot', 12, 'growth') || hasNear('lump', 12, 'persistent')) return true;
+  return hasNear('singleSpot', 2, 'pigmented') && hasNear('singleSpot', 3, 'unusual');
+}
+
+function hasInfectionSigns({ has, hasNear }: SymptomReport): boolean {
+  if (has('generalQuestion')) return false;
+  if (has('infection')) return true;
+  const isOrdinaryPimple = hasNear('pus', 8, 'pimple') && !has('pain', 'spreading', 'persistent');
+  return has('pus') && !isOrdinaryPimple;
+}
+
+function hasSevereAcne({ has, hasNear }: SymptomReport): boolean {
+  if (has('deepAcne')) return !has('generalQuestion');
+  if (!has('acne')) return false;
+  return (
+    hasNear('acne', 12, 'activeScarring') ||
+    (has('treatmentFailed') && has('longDuration', 'pain', 'medicine')) ||
+    (hasNear('acne', 6, 'pain') && has('persistent', 'bleeding', 'sleepLoss'))
+  );
+}
+
+function hasPersistentRash({ has, hasNear }: SymptomReport): boolean {
+  if (has('rash') && has('persistent', 'treatmentFailed', 'spreading', 'notHealing')) return true;
+  if (has('pigmentLoss') || hasNear('whitePatch', 12, 'spreading')) return true;
+  if (has('itching') && has('sleepLoss', 'wholeBodyItch')) return true;
+  if (has('thickenedNose') || (has('rosacea') && has('irritatedEyes'))) return true;
+  return (
+    has('chronicCondition') &&
+    (has('treatmentFailed') || hasNear('chronicCondition', 6, 'bleeding'))
+  );
+}
+
+function hasScarringOrHairLoss({ has, hasNear }: SymptomReport): boolean {
+  return has('raisedScar', 'patchyHairLoss') || hasNear('nape', 10, 'firmBumps');
+}
+
+export const DERMATOLOGIST_RULES: readonly RedFlagRule[] = [
+  ['suspiciousSpot', hasSuspiciousMole],
+  ['infection', hasInfectionSigns],
+  ['scarringOrHairLoss', hasScarringOrHairLoss],
+  ['severeAcne', hasSevereAcne],
+  ['suspiciousSpot', hasSuspiciousSpot],
+  ['persistentRash', hasPersistentRash],
+  ['distress', ({ has }) => has('distress') && has('acne', 'skin', 'medicine')],
+];
