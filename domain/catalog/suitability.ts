@@ -1,0 +1,35 @@
+import { isClogProne, needsGentleCare, type SkinAnswers } from '../profile/profile';
+import { isDryProne } from '../routine/skinTraits';
+import type { StepPlan } from '../routine/routine';
+import { CATALOG } from './catalog';
+import type { Product, ProductCaution } from './product';
+
+/** For each caution, the profiles that must not be offered a product that carries it. */
+const IS_EXCLUDED: Record<ProductCaution, (answers: SkinAnswers) => boolean> = {
+  fragrance: needsGentleCare,
+  comedogenic: isClogProne,
+  dryingAlcohol: (answers) => needsGentleCare(answers) || isDryProne(answers),
+  rednessTrigger: (answers) => answers.concerns.includes('redness'),
+  extraActive: needsGentleCare,
+  highStrength: needsGentleCare,
+};
+
+function isSuitableProduct(product: Product, answers: SkinAnswers): boolean {
+  const { skinTypes, monkToneRange, cautions, isTinted } = product;
+  const { skinType, monkTone, concerns } = answers;
+  if (skinTypes && !skinTypes.includes(skinType)) return false;
+  if (monkToneRange && (monkTone < monkToneRange[0] || monkTone > monkToneRange[1])) return false;
+  if (isTinted && !concerns.includes('darkSpots')) return false;
+  return !cautions?.some((caution) => IS_EXCLUDED[caution](answers));
+}
+
+/** Returns the products of every tier that can fill `step` for `answers`. */
+export function listSuitableProducts(
+  answers: SkinAnswers,
+  step: Pick<StepPlan, 'stepType' | 'activeIngredientId'>,
+): Product[] {
+  return CATALOG[step.stepType].filter(
+    (product) =>
+      (product.activeId ?? null) === step.activeIngredientId && isSuitableProduct(product, answers),
+  );
+}

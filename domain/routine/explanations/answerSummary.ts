@@ -1,0 +1,52 @@
+import type { Concern, SkinType } from '../../profile/profile';
+import type { LeadingConcern, TextBySkinType } from './explanation';
+
+/** Each concern as the object of a sentence. */
+export const CONCERN_NOUNS: Record<Concern, string> = {
+  acne: 'breakouts',
+  redness: 'redness',
+  darkSpots: 'dark spots',
+  wrinkles: 'fine lines',
+  texture: 'rough texture',
+  oiliness: 'shine',
+  dullness: 'dullness',
+  dryness: 'dryness',
+};
+
+const SKIN_TYPE_CLAUSES: TextBySkinType = {
+  oily: 'your skin is oily',
+  dry: 'your skin is dry',
+  combination: 'you have combination skin',
+  normal: 'your skin is normal',
+  sensitive: 'your skin is sensitive',
+};
+
+/** Each predicate has the skin as its subject. */
+const CONCERN_PREDICATES: Record<Concern, string> = {
+  acne: 'breaks out',
+  redness: 'is prone to redness',
+  darkSpots: 'has dark spots',
+  wrinkles: 'is showing lines',
+  texture: 'feels rough',
+  oiliness: 'gets shiny',
+  dullness: 'looks dull',
+  dryness: 'gets tight or flaky',
+};
+
+/** The concerns that contrast with each skin type, which are joined with "but". */
+const CONTRASTING_CONCERNS: Partial<Record<SkinType, Concern>> = {
+  oily: 'dryness',
+  dry: 'oiliness',
+};
+
+function getConjunction(skinType: SkinType, concern: Concern): string {
+  if (skinType === 'combination') return 'that';
+  return skinType === 'normal' || CONTRASTING_CONCERNS[skinType] === concern ? 'but' : 'and';
+}
+
+/** Returns a sentence such as "You said your skin is oily and breaks out." */
+export function summarizeAnswers(skinType: SkinType, concern: LeadingConcern): string {
+  const opening = `You said ${SKIN_TYPE_CLAUSES[skinType]}`;
+  if (concern === 'none') return `${opening}, with no particular concerns.`;
+  return `${opening} ${getConjunction(skinType, concern)} ${CONCERN_PREDICATES[concern]}.`;
+}
