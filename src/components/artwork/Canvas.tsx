@@ -48,7 +48,7 @@ export function Canvas({ size, hasDisc = false, children }: CanvasProps): ReactE
       <G
         clipPath={hasDisc ? `url(#${id}disc)` : undefined}
         fill="none"
-        strokeWidth={1.5}
+        strokeWidth={1.25}
         strokeLinecap="round"
         strokeLinejoin="round"
       >

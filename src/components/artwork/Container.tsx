@@ -58,7 +58,16 @@ export function Container({ form, fill, paints }: ContainerProps): ReactElement 
       <Path d={body} fill={fill} stroke={paints.line} />
       <Path d={cap} fill={paints.navy} stroke={paints.line} />
       <Path d={highlight} stroke={paints.white} strokeWidth={2.5} opacity={0.6} />
-      <Rect x={68} y={labelY} width={24} height={30} rx={4} fill={paints.white} opacity={0.92} />
+      <Rect
+        x={68}
+        y={labelY}
+        width={24}
+        height={30}
+        rx={4}
+        fill={paints.white}
+        stroke={paints.detail}
+        strokeWidth={1}
+      />
       <Path d={`M74 ${labelY + 10}h12m-12 6h12m-12 6h6`} stroke={paints.detail} />
     </G>
   );

@@ -26,16 +26,18 @@ export function FaceMap({ regions, size }: FaceMapProps): ReactElement {
   return (
     <Canvas size={size} hasDisc>
       {(paints) => (
-        <G transform="translate(-12 -4) scale(1.15)">
+        <G transform="translate(-9.6 -3) scale(1.12)">
           <Head paints={paints}>
-            <Path
-              d={regions.map((region) => REGION_PATHS[region]).join('')}
-              fill={paints.accent}
-              fillOpacity={0.5}
-              stroke={paints.accent}
-              strokeOpacity={0.18}
-              strokeWidth={3.5}
-            />
+            {regions.map((region) => (
+              <Path
+                key={region}
+                d={REGION_PATHS[region]}
+                fill={paints.accent}
+                fillOpacity={0.6}
+                stroke={paints.emphasis}
+                strokeWidth={0.8}
+              />
+            ))}
           </Head>
         </G>
       )}

@@ -16,14 +16,18 @@ export const NECK_PATH =
 const SHIRT =
   'M55 128C46 135 28 139 12 146V175H148V146C132 139 114 135 105 128C102 140 92 146 80 146C68 146 58 140 55 128Z';
 const COLLAR = 'M50.5 131C54 144 66 151 80 151C94 151 106 144 109.5 131';
+const FACE_SHADOW =
+  'M105 54C106 66 106 76 103 86C101 98 97 108 88 117.5C94 114 100.5 107.5 104.5 102C108.5 96 111 76 111.3 54Z';
 const JAW_SHADOW = 'M57 104H103V112C97 122 89 128 80 128C71 128 63 120 57 109Z';
 const HAIR =
-  'M48.8 73C47 64 45 55 45.3 46C45.5 37 48 29.5 54 26C56.5 18.5 67 13 80 12.5C89 12.2 97 13.5 104 12.8C104.5 15.5 104 18 103 20C111.5 24 115 34 114.7 46C114.5 55 113 64 111.2 73L109.3 72C109.5 65 108.5 59 105.8 54C106 48 105 43 102.5 39C95 41.5 86 42 78 41C70 40 63 38.5 58 39.5C55.2 43 54 48 54.2 54C51.5 59 50.5 65 50.7 72Z';
+  'M48.8 73C47 64 45 55 45.3 46C45.5 37 48 29.5 54 26C56.5 18.5 67 13 80 12.5C88 12.2 95 13.5 101.5 14.5C103 16 103.5 18 103.3 20.5C111.5 24 115 34 114.7 46C114.5 55 113 64 111.2 73L109.3 72C109.5 65 108.5 59 105.8 54C106 48 105 43 102.5 39C95 41.5 86 42 78 41C70 40 63 38.5 58 39.5C55.2 43 54 48 54.2 54C51.5 59 50.5 65 50.7 72Z';
 const HAIR_STRANDS =
   'M59 34C63 25 74 20 90 19M68 34.5C73 28.5 83 25.5 96 25M82 35.5C88 32.5 95 31 103 31.5';
 const BEARD =
-  'M48.8 73L50.7 72C52 82 56 90 63 93C67 94.5 70 91 75 91.2L80 92L85 91.2C90 91 93 94.5 97 93C104 90 108 82 109.3 72L111.2 73C111 86 110 98 106 105C101 113 92 123.5 80 123.5C68 123.5 59 113 54 105C50 98 49 86 48.8 73ZM68.5 99.5C71 104 75 105.5 80 105.5C85 105.5 89 104 91.5 99.5C88 96.5 84 96 80 96.5C76 96 72 96.5 68.5 99.5Z';
-const BEARD_OPACITY: Record<FacialHair, number> = { cleanShaven: 0, stubble: 0.2, beard: 0.6 };
+  'M48.8 73L50.7 72C52 83 56 92 63 95C67 96.5 70 91.5 75 91.5L80 92.3L85 91.5C90 91.5 93 96.5 97 95C104 92 108 83 109.3 72L111.2 73C111 86 110 98 106 105C101 113 92 124 80 124C68 124 59 113 54 105C50 98 49 86 48.8 73Z';
+const BEARD_STRANDS = 'M53.5 92l1.2 4M57 99l1.6 3.6M62 105l1.8 3.6M68 111.5l1.4 3.8M75.5 116l.6 4';
+const STUBBLE_ROWS =
+  'M52.5 85C54 100 63 110 73 116.5H80M56 91C59 101 67 109 75 113H80M62 98C65 104 71 108.5 78 109.5M71 95.5Q75 93 79 94';
 
 interface HeadProps extends DrawingProps {
   facialHair?: FacialHair;
@@ -43,7 +47,19 @@ export function Head({ paints, facialHair = 'cleanShaven', children }: HeadProps
         <Path d="M45 69.5C45 73 46.5 75 47 79" stroke={paints.detail} strokeWidth={1} />
       </Mirrored>
       <Path d={FACE_PATH} fill={paints.surface} stroke={paints.line} />
-      <Path d={BEARD} fill={paints.navy} fillRule="evenodd" opacity={BEARD_OPACITY[facialHair]} />
+      <Path d={FACE_SHADOW} fill={paints.shade} opacity={0.55} />
+      {facialHair === 'stubble' && (
+        <Mirrored>
+          <Path
+            d={STUBBLE_ROWS}
+            stroke={paints.line}
+            strokeWidth={0.9}
+            strokeDasharray="0.1 3.2"
+            opacity={0.7}
+          />
+        </Mirrored>
+      )}
+      {facialHair === 'beard' && <Beard paints={paints} />}
       {children}
       <Path d={SHIRT} fill={paints.navy} stroke={paints.line} />
       <Path d={HAIR} fill={paints.navy} stroke={paints.line} />
@@ -53,14 +69,25 @@ export function Head({ paints, facialHair = 'cleanShaven', children }: HeadProps
   );
 }
 
+function Beard({ paints }: DrawingProps): ReactElement {
+  return (
+    <>
+      <Path d={BEARD} fill={paints.beard} stroke={paints.line} strokeWidth={1} />
+      <Mirrored>
+        <Path d={BEARD_STRANDS} stroke={paints.line} strokeWidth={0.8} opacity={0.6} />
+      </Mirrored>
+    </>
+  );
+}
+
 function Features({ paints }: DrawingProps): ReactElement {
   return (
-    <G stroke={paints.line} strokeWidth={1.3}>
+    <G stroke={paints.line} strokeWidth={1.15}>
       <Mirrored>
         <Path
           d="M56 62.5L61.5 59.3C66 59.2 70.5 60 74 61L74 63C69.5 62.2 65.5 61.6 61.8 61.5Z"
           fill={paints.line}
-          strokeWidth={0.6}
+          strokeWidth={0.3}
         />
         <Path d="M59 69.2C62 71.8 68.5 72.2 72.5 69.2" />
       </Mirrored>

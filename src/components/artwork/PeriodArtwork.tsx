@@ -18,7 +18,7 @@ export function PeriodArtwork({ period, size }: { period: Period; size: number }
           <>
             <Circle cx={80} cy={80} r={48} fill={paints.warm} opacity={0.18} />
             <Circle cx={80} cy={80} r={39} fill={paints.sun} />
-            <Path d={SUN_RAYS} stroke={paints.warm} strokeWidth={5} />
+            <Path d={SUN_RAYS} stroke={paints.warm} strokeWidth={6} />
           </>
         ) : (
           <>

@@ -10,7 +10,7 @@ import type { GradientName } from './palette';
 const STEP_GRADIENTS: Record<StepType, GradientName> = {
   cleanser: 'pale',
   treatment: 'blue',
-  moisturiser: 'surface',
+  moisturiser: 'cream',
   sunscreen: 'sun',
 };
 

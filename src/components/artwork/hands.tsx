@@ -23,9 +23,9 @@ const FOLDED_FINGERS = [
   'M48 87C47 78 59.5 76 61 85L64.5 106C65.7 114 54 116.5 52 108.5Z',
   'M60.5 78C59.5 68 74.5 66.5 75.8 76.5L78.5 106C79.2 115 66 116.5 64.6 107.5Z',
 ];
-const FOLDED_MIDDLE_FINGER = 'M75.8 73C75.5 63 91.5 63 91.7 73L92 104C92 113 78.7 113 78.3 104Z';
+const FOLDED_MIDDLE_FINGER = 'M75.8 73C75.5 63 91.5 63 91.7 73L92 106C92 116 78.7 116 78.4 106Z';
 const FOLDED_THUMB =
-  'M116 115C116.5 105 110 93 103 89.5C96 86.5 85 86 77 87.5C68.5 89 69 99.5 77.5 100.5C83 101.2 89 102 94 104.5C95.5 108 95 112 93 116';
+  'M116 115C116.5 105 110 93 103 89.5C96 86.5 85 88 76 91C68 94 70 104.5 78.5 104C84 103.5 89 103.5 94 105C95.5 108 95 112 93 116';
 
 export function OpenHand({ paints }: DrawingProps): ReactElement {
   return (
@@ -49,8 +49,11 @@ export function PointingHand({
       ))}
       {fingerCount === 1 && <Path d={FOLDED_MIDDLE_FINGER} />}
       <Path d={FOLDED_THUMB} />
+      {fingerCount === 1 && (
+        <Path d="M97 45h7M96.5 61h7.5" stroke={paints.detail} strokeWidth={1} />
+      )}
       <Path
-        d="M97 45h7M96.5 61h7.5M93 116C88 122 85.5 129 85.5 136M68 145C75 147 84 147 91 145"
+        d="M93 116C88 122 85.5 129 85.5 136"
         fill="none"
         stroke={paints.detail}
         strokeWidth={1}
