@@ -21,6 +21,8 @@ export interface Active {
   /** As it reads in the middle of a sentence. */
   name: string;
   strength: 'strong' | 'gentle';
+  /** Orders the actives from 0 (only hydrates) to 3 (strong). From 2, an active can sting. */
+  irritationLevel: 0 | 1 | 2 | 3;
   family: 'retinoid' | 'aha' | 'bha' | 'pha' | 'peroxide' | 'ascorbic' | 'other';
   periods: readonly ('AM' | 'PM')[];
   helpsWith: readonly Concern[];
@@ -34,6 +36,7 @@ export const ACTIVES: Record<ActiveId, Active> = {
   adapalene: {
     name: 'adapalene',
     strength: 'strong',
+    irritationLevel: 3,
     family: 'retinoid',
     periods: ['PM'],
     helpsWith: ['acne', 'texture'],
@@ -44,6 +47,7 @@ export const ACTIVES: Record<ActiveId, Active> = {
   benzoylPeroxide: {
     name: 'benzoyl peroxide',
     strength: 'strong',
+    irritationLevel: 3,
     family: 'peroxide',
     periods: ['AM', 'PM'],
     helpsWith: ['acne'],
@@ -54,6 +58,7 @@ export const ACTIVES: Record<ActiveId, Active> = {
   salicylicAcid: {
     name: 'salicylic acid',
     strength: 'strong',
+    irritationLevel: 3,
     family: 'bha',
     periods: ['AM', 'PM'],
     helpsWith: ['acne', 'oiliness', 'texture'],
@@ -64,6 +69,7 @@ export const ACTIVES: Record<ActiveId, Active> = {
   retinol: {
     name: 'retinol',
     strength: 'strong',
+    irritationLevel: 3,
     family: 'retinoid',
     periods: ['PM'],
     helpsWith: ['wrinkles', 'darkSpots', 'texture'],
@@ -74,6 +80,7 @@ export const ACTIVES: Record<ActiveId, Active> = {
   glycolicAcid: {
     name: 'glycolic acid',
     strength: 'strong',
+    irritationLevel: 3,
     family: 'aha',
     periods: ['PM'],
     helpsWith: ['texture', 'dullness'],
@@ -84,6 +91,7 @@ export const ACTIVES: Record<ActiveId, Active> = {
   lacticAcid: {
     name: 'lactic acid',
     strength: 'strong',
+    irritationLevel: 3,
     family: 'aha',
     periods: ['PM'],
     helpsWith: ['texture', 'dullness'],
@@ -94,6 +102,7 @@ export const ACTIVES: Record<ActiveId, Active> = {
   vitaminC: {
     name: 'vitamin C',
     strength: 'strong',
+    irritationLevel: 3,
     family: 'ascorbic',
     periods: ['AM'],
     helpsWith: ['darkSpots', 'dullness', 'wrinkles'],
@@ -104,6 +113,7 @@ export const ACTIVES: Record<ActiveId, Active> = {
   azelaicAcid: {
     name: 'azelaic acid',
     strength: 'gentle',
+    irritationLevel: 2,
     family: 'other',
     periods: ['AM', 'PM'],
     helpsWith: ['acne', 'redness', 'darkSpots'],
@@ -114,6 +124,7 @@ export const ACTIVES: Record<ActiveId, Active> = {
   niacinamide: {
     name: 'niacinamide',
     strength: 'gentle',
+    irritationLevel: 1,
     family: 'other',
     periods: ['AM', 'PM'],
     helpsWith: ['oiliness', 'acne', 'redness', 'darkSpots', 'wrinkles', 'texture', 'dullness'],
@@ -124,6 +135,7 @@ export const ACTIVES: Record<ActiveId, Active> = {
   peptides: {
     name: 'peptides',
     strength: 'gentle',
+    irritationLevel: 1,
     family: 'other',
     periods: ['AM', 'PM'],
     helpsWith: ['wrinkles'],
@@ -134,6 +146,7 @@ export const ACTIVES: Record<ActiveId, Active> = {
   polyhydroxyAcid: {
     name: 'polyhydroxy acid',
     strength: 'gentle',
+    irritationLevel: 2,
     family: 'pha',
     periods: ['PM'],
     helpsWith: ['texture', 'dullness'],
@@ -144,6 +157,7 @@ export const ACTIVES: Record<ActiveId, Active> = {
   hyaluronicAcid: {
     name: 'hyaluronic acid',
     strength: 'gentle',
+    irritationLevel: 0,
     family: 'other',
     periods: ['AM', 'PM'],
     helpsWith: ['dryness'],
@@ -155,4 +169,8 @@ export const ACTIVES: Record<ActiveId, Active> = {
 
 export function isStrongActive(activeId: ActiveId): boolean {
   return ACTIVES[activeId].strength === 'strong';
+}
+
+export function canIrritate(activeId: ActiveId): boolean {
+  return ACTIVES[activeId].irritationLevel >= 2;
 }

@@ -16,7 +16,7 @@ export const CONCERN_PRIORITY: readonly Concern[] = [
 
 /** The actives for each concern and period, first-line first. Each list ends in a gentle one. */
 export const CONCERN_ACTIVES: Record<Concern, Record<Period, readonly ActiveId[]>> = {
-  acne: { AM: ['benzoylPeroxide', 'niacinamide'], PM: ['adapalene', 'azelaicAcid'] },
+  acne: { AM: ['benzoylPeroxide', 'niacinamide'], PM: ['adapalene', 'azelaicAcid', 'niacinamide'] },
   redness: { AM: ['niacinamide'], PM: ['azelaicAcid', 'niacinamide'] },
   darkSpots: { AM: ['vitaminC', 'niacinamide'], PM: ['azelaicAcid', 'retinol', 'niacinamide'] },
   wrinkles: { AM: ['vitaminC', 'niacinamide'], PM: ['retinol', 'peptides', 'niacinamide'] },

@@ -1,6 +1,6 @@
 import type { Concern, SkinAnswers } from '../../profile/profile';
 import { formatList } from '../../text/phrases';
-import { ACTIVES, isStrongActive, type ActiveId } from '../actives';
+import { ACTIVES, canIrritate, isStrongActive, type ActiveId } from '../actives';
 import { getRankedConcerns } from '../concerns';
 import { formatFrequency, PERIOD_NOUNS } from '../frequency';
 import { isMarkProne } from '../skinTraits';
@@ -83,7 +83,7 @@ const FACIAL_HAIR_TIPS: Record<'irritating' | 'other', TextByFacialHair> = {
 
 function getActiveGroup(activeId: ActiveId): ActiveGroup {
   if (activeId === 'hyaluronicAcid') return 'hydrating';
-  return ACTIVES[activeId].startingDaysPerWeek < 7 ? 'irritating' : 'mild';
+  return canIrritate(activeId) ? 'irritating' : 'mild';
 }
 
 /** Explains an active that the weekly plan added, or that a profile without concerns starts with. */
