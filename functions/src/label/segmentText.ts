@@ -1,0 +1,120 @@
+import { findMatches, type Match } from './findMatches';
+import { getLexicon, type LexiconEntry } from './lexicon';
+
+export interface Token {
+  kind: LexiconEntry['kind'] | 'number' | 'unmatched';
+  /** The corrected upper-case spelling of a name or word; otherwise the text as recognised. */
+  text: string;
+  /** The spaces, line breaks and punctuation between the previous token and this one. */
+  gap: string;
+  /** The spaces, line breaks and punctuation between this token and the next one. */
+  nextGap: string;
+}
+
+/** The letters and digits of a text. `gaps[index]` precedes `characters[index]`. */
+interface CharacterStream {
+  characters: string;
+  gaps: string[];
+}
+
+/** The last token of the cheapest segmentation of a prefix of the stream. */
+interface Step {
+  start: number;
+  totalCost: number;
+  kind: Token['kind'];
+  spelling?: string;
+}
+
+// Costs are in the unit of findMatches. A token costs less than an edit, so that a valid name
+// made of exact words is never corrected into a similar known name.
+const TOKEN_COST = 0.2;
+const RARITY_COST = 0.1;
+const MISSING_SPACE_COST = Number(process.env.MS ?? 0.5);
+const EXTRA_SPACE_COST = 0.1;
+const EXTRA_PUNCTUATION_COST = 1;
+const UNMATCHED_COST = Number(process.env.UC ?? 0.8);
+const UNMATCHED_CHARACTER_COST = Number(process.env.UCC ?? 0.25);
+
+const MAX_UNMATCHED_LENGTH = 40;
+
+function toCharacterStream(text: string): CharacterStream {
+  const gaps = text.split(/[A-Za-z0-9]/);
+  return { characters: text.replace(/[^A-Za-z0-9]/g, ''), gaps };
+}
+
+function countMatches(text: string, pattern: RegExp): number {
+  return text.match(pattern)?.length ?? 0;
+}
+
+/** Prices the spaces and punctuation that the text has inside `match` and its entry lacks. */
+function getInnerGapCost({ gaps }: CharacterStream, start: number, match: Match): number {
+  const innerGaps = gaps.slice(start + 1, match.end).join('');
+  const countExtra = (pattern: RegExp): number =>
+    Math.max(0, countMatches(innerGaps, pattern) - countMatches(match.entry.spelling, pattern));
+  return EXTRA_SPACE_COST * countExtra(/ +/g) + EXTRA_PUNCTUATION_COST * countExtra(/[,.;:()/]/g);
+}
+
+/** Prices a token boundary before `index`. A number is never split. */
+function getBoundaryCost({ characters, gaps }: CharacterStream, index: number): number {
+  if (index === 0 || gaps[index] !== '') return 0;
+  const digitCount = countMatches(characters.slice(index - 1, index + 1), /\d/g);
+  return [MISSING_SPACE_COST, 0, Infinity][digitCount]!;
+}
+
+/** Finds the cheapest segmentation by dynamic programming. `steps[end]` ends at index `end`. */
+function findCheapestSteps(stream: CharacterStream): Step[] {
+  const { root } = getLexicon();
+  const upperCase = stream.characters.toUpperCase();
+  const steps: Step[] = [{ start: 0, totalCost: 0, kind: 'unmatched' }];
+
+  for (let start = 0; start < upperCase.length; start++) {
+    const baseCost = (steps[start]?.totalCost ?? Infinity) + getBoundaryCost(stream, start);
+    if (baseCost === Infinity) continue;
+    const offerStep = (end: number, cost: number, kind: Token['kind'], spelling?: string): void => {
+      const totalCost = baseCost + cost;
+      if (totalCost < (steps[end]?.totalCost ?? Infinity)) {
+        steps[end] = { start, totalCost, kind, spelling };
+      }
+    };
+
+    for (const match of findMatches(root, upperCase, start)) {
+      const { kind, spelling, rarity } = match.entry;
+      const gapCost = getInnerGapCost(stream, start, match);
+      const cost = TOKEN_COST + RARITY_COST * rarity + match.editCost + gapCost;
+      offerStep(match.end, cost, kind, spelling);
+    }
+
+    const isNumber = /\d/.test(upperCase[start]!);
+    for (let end = start + 1; end <= upperCase.length; end++) {
+      if (/\d/.test(upperCase[end - 1]!) !== isNumber) break;
+      if (isNumber) offerStep(end, TOKEN_COST, 'number');
+      else offerStep(end, UNMATCHED_COST + UNMATCHED_CHARACTER_COST * (end - start), 'unmatched');
+      if (stream.gaps[end] !== '' || (!isNumber && end - start === MAX_UNMATCHED_LENGTH)) break;
+    }
+  }
+  return steps;
+}
+
+/** Restores the prefix and digits of colour index numbers, such as "Cl 7789l" and "C177891". */
+function repairColorIndexes(text: string): string {
+  return text.replace(
+    /C[Il1]\s?(\d[\dOIl]{4})(?!\d)/g,
+    (_, digits: string) => `CI ${digits.replace(/O/g, '0').replace(/[Il]/g, '1')}`,
+  );
+}
+
+/**
+ * Splits recognised `text` into known names, vocabulary words, numbers and unmatched spans, and
+ * corrects the first two. Spaces and punctuation are evidence only, since recognition loses many.
+ */
+export function segmentText(text: string): Token[] {
+  const stream = toCharacterStream(repairColorIndexes(text));
+  const steps = findCheapestSteps(stream);
+  const tokens: Token[] = [];
+  for (let end = stream.characters.length; end > 0; end = steps[end]!.start) {
+    const { start, kind, spelling } = steps[end]!;
+    const text = spelling ?? stream.characters.slice(start, end);
+    tokens.push({ kind, text, gap: stream.gaps[start]!, nextGap: stream.gaps[end]! });
+  }
+  return tokens.reverse();
+}
