@@ -1,6 +1,6 @@
 import { initializeApp } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
-import { getFirestore, type Firestore } from 'firebase/firestore/lite';
+import { getFirestore, setLogLevel, type Firestore } from 'firebase/firestore/lite';
 import { getFunctions, type Functions } from 'firebase/functions';
 
 import type { FirebaseConfig } from './firebaseConfig';
@@ -16,6 +16,8 @@ export function createFirebaseClient(
   config: FirebaseConfig,
   persistence: Persistence,
 ): FirebaseClient {
+  // Firestore logs the body of a failed request, which for an upload is the user's photo.
+  setLogLevel('silent');
   const app = initializeApp(config);
   return {
     auth: initializeAuth(app, { persistence }),
