@@ -1,4 +1,8 @@
-/** Splits a table block in which a semicolon ends each name. */
+import type { Role } from '../roles';
+
+/** Upper-case names by role. Semicolons separate them, since many names contain a comma. */
+export type NamesByRole = Partial<Record<Role, string>>;
+
 export function splitNames(text: string): string[] {
   return text
     .split(';')

@@ -1,0 +1,41 @@
+import { isSpelledCorrectly } from '../names/spelling';
+
+/** Replacements that run before Unicode normalisation, which would turn "²" and "™" into text. */
+const DECORATIONS = /[™®©¹²³⁰-⁾\u200B-\u200D\u2060\uFEFF]|\u00AD\r?\n?/g;
+
+const CLEANING_RULES: readonly (readonly [RegExp, string])[] = [
+  [/\r\n?|[\u2028\u2029\v\f]|<br ?\/?>|<\/(?:p|li|div)>|\\n(?=[A-Z\\])/g, '\n'],
+  // HTML tags, and formula codes such as <ILN43311>.
+  [/<\/?[a-z][^<>\n]{0,40}>/gi, ' '],
+  [/&amp;/gi, '&'],
+  [/&#?\w{2,6};|["“”„«»]|__/g, ' '],
+  [/[‘’`´]/g, "'"],
+  [/[‐-―−]/g, '-'],
+  [/\\/g, '/'],
+  [/[[{]/g, '('],
+  [/[\]}]/g, ')'],
+  [/[^\S\n\t]+/g, ' '],
+  [/ ?\n ?/g, '\n'],
+  // The number or dash that starts a list item.
+  [/^(?:\d{1,3}[.)] |[-*+>] |-(?=\p{L}))(?=\S)/gmu, '• '],
+];
+
+const WRAPPED_WORD = /(?<!\p{L})(\p{L}+)-[\n ](?!(?:and|or)\b)(\p{L}+)/gu;
+
+function joinWrappedWord(_match: string, start: string, end: string): string {
+  const isCompound =
+    !isSpelledCorrectly(`${start}${end}`.toUpperCase()) &&
+    isSpelledCorrectly(`${start} ${end}`.toUpperCase());
+  return isCompound || /^free$/i.test(end) ? `${start}-${end}` : `${start}${end}`;
+}
+
+/** Gives pasted `text` plain punctuation and spacing, and rejoins words that a line break split. */
+export function cleanText(text: string): string {
+  const plainText = text.replace(DECORATIONS, '').normalize('NFKC');
+  return CLEANING_RULES.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    plainText,
+  )
+    .replace(WRAPPED_WORD, joinWrappedWord)
+    .replace(/(?<=[\p{L}\d])-\n/gu, '-');
+}

@@ -1,0 +1,133 @@
+import { identifyName, type NameMatch } from '../names/identifyName';
+import { isLinkingWord } from './prose';
+import { REMARK } from './splitSegments';
+
+/** What lies between two words. Only a `space` or a `slash` usually lies inside a name. */
+export type Gap = 'space' | 'slash' | 'spacedSlash' | 'break';
+
+export interface Span {
+  text: string;
+  startIndex: number;
+  endIndex: number;
+  gapBefore: Gap;
+  match?: NameMatch;
+}
+
+/** A word with the remarks and the percentage that follow it, or a percentage and its word. */
+const AMOUNT = String.raw`[<>≤]?[\d.,-]{1,9}\s?%(?:\s?w/[wv])?`;
+const WORD = new RegExp(
+  String.raw`(?:(?<=^\s*|\n)${AMOUNT}\s?)?(?:${REMARK}|[^\s/()])+(?:\s?${REMARK}|[ ]${AMOUNT})*`,
+  'gi',
+);
+const CONJUNCTION = /^(?:and|&|\*+)$/i;
+
+const MAX_NAME_WORD_COUNT = 10;
+const UNKNOWN_WORD_COST = 3;
+/** More than a table name costs, so two names on two lines stay two names. */
+const BREAK_INSIDE_NAME_COST = 1.1;
+const COSTS_BY_SOURCE = { table: 1, latinName: 1.2, englishName: 1.2, correction: 1.8 };
+/** Families whose names join other names with slashes: "Lactobacillus/Rice Ferment". */
+const COMPOSITE_ROLES = new Set(['polymer', 'silicone', 'ferment']);
+
+function classifyGap(gapText: string, previousWord: string, isLineList: boolean): Gap {
+  if (gapText.includes('/')) return /^\s\/\s$/.test(gapText) ? 'spacedSlash' : 'slash';
+  const isLineEnd = isLineList && gapText.includes('\n');
+  return isLineEnd || /%\)?$/.test(previousWord) ? 'break' : 'space';
+}
+
+function splitIntoWords(text: string, isLineList: boolean): Span[] {
+  const words: Span[] = [];
+  let isAfterConjunction = false;
+  for (const { 0: word, index } of text.matchAll(WORD)) {
+    if (CONJUNCTION.test(word)) {
+      isAfterConjunction = true;
+      continue;
+    }
+    const previous = words.at(-1);
+    const gapBefore =
+      previous && !isAfterConjunction
+        ? classifyGap(text.slice(previous.endIndex, index), previous.text, isLineList)
+        : 'break';
+    words.push({ text: word, startIndex: index, endIndex: index + word.length, gapBefore });
+    isAfterConjunction = false;
+  }
+  return words;
+}
+
+export function isFirmGap(gap: Gap): boolean {
+  return gap === 'break' || gap === 'spacedSlash';
+}
+
+/** Returns one span from the start of `first` to the end of `last`, with no match. */
+export function joinSpans(text: string, first: Span, last: Span): Span {
+  const { startIndex, gapBefore } = first;
+  const { endIndex } = last;
+  return { text: text.slice(startIndex, endIndex), startIndex, endIndex, gapBefore };
+}
+
+/** A family pattern also matches several names run together, so it costs more than they do. */
+function getFamilyCost(match: NameMatch, words: Span[], isDelimited: boolean): number {
+  if (!isDelimited) return words.length + 0.5;
+  const hasSlash = words.slice(1).some(({ gapBefore }) => gapBefore === 'slash');
+  if (hasSlash && COMPOSITE_ROLES.has(match.ingredient.role)) return 1.5;
+  return Math.max(2.1, words.length / 2);
+}
+
+function getNameCost(match: NameMatch, words: Span[], nextWord: Span | undefined): number {
+  const [firstGap = 'break', ...innerGaps] = words.map(({ gapBefore }) => gapBefore);
+  const breakCost = innerGaps.filter((gap) => gap === 'break').length * BREAK_INSIDE_NAME_COST;
+  if (match.source !== 'chemicalFamily') return COSTS_BY_SOURCE[match.source] + breakCost;
+  const isDelimited =
+    isFirmGap(firstGap) && isFirmGap(nextWord?.gapBefore ?? 'break') && !innerGaps.some(isFirmGap);
+  return getFamilyCost(match, words, isDelimited) + breakCost;
+}
+
+interface Reading {
+  cost: number;
+  span: Span;
+  /** The index of the first word after `span`. */
+  nextIndex: number;
+}
+
+/** Lists the readings of each name that starts at word `startIndex`, without the cost of the rest. */
+function listNameReadings(text: string, words: Span[], startIndex: number): Reading[] {
+  const readings: Reading[] = [];
+  const nameWords: Span[] = [];
+  for (const word of words.slice(startIndex, startIndex + MAX_NAME_WORD_COUNT)) {
+    if (isLinkingWord(word.text)) break;
+    nameWords.push(word);
+    const span = joinSpans(text, nameWords[0] ?? word, word);
+    const match = identifyName(span.text);
+    if (!match) continue;
+    const nextIndex = startIndex + nameWords.length;
+    const cost = getNameCost(match, nameWords, words[nextIndex]);
+    readings.push({ cost, span: { ...span, match }, nextIndex });
+  }
+  return readings;
+}
+
+/**
+ * Covers a segment that is not one name with the cheapest sequence of names and unknown words.
+ * A name has at most MAX_NAME_WORD_COUNT words, so the work is linear in the length of `text`.
+ */
+export function findNames(text: string, isLineList: boolean): Span[] {
+  const words = splitIntoWords(text, isLineList);
+  const bestReadings = new Map<number, Reading>();
+  for (const [index, word] of [...words.entries()].reverse()) {
+    const unknownWord = { cost: UNKNOWN_WORD_COST, span: word, nextIndex: index + 1 };
+    const readings = [...listNameReadings(text, words, index), unknownWord].map((reading) => ({
+      ...reading,
+      cost: reading.cost + (bestReadings.get(reading.nextIndex)?.cost ?? 0),
+    }));
+    bestReadings.set(
+      index,
+      readings.reduce((best, next) => (next.cost < best.cost ? next : best)),
+    );
+  }
+
+  const spans: Span[] = [];
+  for (let reading = bestReadings.get(0); reading; reading = bestReadings.get(reading.nextIndex)) {
+    spans.push(reading.span);
+  }
+  return spans;
+}
