@@ -9,9 +9,10 @@ import { EMULATOR_FIREBASE_CONFIG, LOOPBACK_HOST } from '../../../dev/emulator/e
 
 // Node resolves a build of Auth that has no AsyncStorage persistence, so load the phone's build.
 jest.mock('firebase/auth', () => {
-  const { dirname, join } = require('node:path');
+  const { dirname, join } = jest.requireActual('node:path');
   const manifestPath = require.resolve('@firebase/auth/package.json');
-  return require(join(dirname(manifestPath), require(manifestPath)['react-native']));
+  const manifest = jest.requireActual(manifestPath);
+  return jest.requireActual(join(dirname(manifestPath), manifest['react-native']));
 });
 
 let runningClient = null;
