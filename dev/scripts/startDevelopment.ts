@@ -39,15 +39,15 @@ async function startDevelopment(signal: AbortSignal): Promise<number> {
   const host = options.lan ? getLanAddress() : LOOPBACK_HOST;
   await checkPortIsFree(host, EXPO_PORT);
 
+  // The Functions emulator reloads the bundle whenever esbuild rewrites it.
+  const functionsBuild = await context(getBuildOptions(CODEBASE_DIRECTORIES.default));
+  await functionsBuild.watch();
+
   console.log('Starting the Firebase emulators...');
   const emulators = await startEmulators({ host, keepsData: true });
   const emulatorExit = new AbortController();
   void emulators.exited.then(() => emulatorExit.abort());
   try {
-    // The Functions emulator reloads the bundle whenever esbuild rewrites it.
-    const functionsBuild = await context(getBuildOptions(CODEBASE_DIRECTORIES.default));
-    await functionsBuild.watch();
-
     console.log(`Emulator log:    ${path.relative(ROOT_DIRECTORY, EMULATOR_LOG_PATH)}`);
     console.log(`Browser preview: http://${host}:${EXPO_PORT}`);
     if (options.lan) console.log('Anyone on this network can read and change the emulator data.');
