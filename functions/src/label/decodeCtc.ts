@@ -24,7 +24,7 @@ const ASCII_EQUIVALENTS: Record<string, string> = {
 };
 
 /** The model underrates these characters, so they win over a blank from this probability. */
-const MIN_SEPARATOR_PROBABILITY = Number(process.env.SP ?? 0.1);
+const MIN_SEPARATOR_PROBABILITY = Number(process.env.SP ?? 0.03);
 const SEPARATORS = new Set([' ', ',']);
 
 /** Maps each ASCII character to its columns in the model's output. Other scripts are left out. */
@@ -60,7 +60,7 @@ function decodeStep(
     : blankProbability * Number(BP);
   return best.probability > threshold ? best : { character: '', probability: blankProbability };
 }
-const BP = process.env.BP ?? 1;
+const BP = process.env.BP ?? 0.03;
 
 /** Decodes `probabilities`, a matrix with one row per time step, along its most probable path. */
 export function decodeCtc(probabilities: Float32Array, alphabet: Alphabet): Reading {

@@ -1,6 +1,7 @@
 import { type GrayImage, resizeImage } from './grayImage';
+import { fitHeightsToSpacing } from './lineLayout';
 import type { OcrModels } from './models';
-import type { TextLine } from './textLine';
+import { getLineWidth, type TextLine } from './textLine';
 import { hasVerticalLines, traceTextLines } from './traceTextLines';
 
 export interface Detection {
@@ -16,22 +17,50 @@ const MAX_PIXEL_COUNT = 960 * 720;
 const SIDE_MULTIPLE = 32;
 const MIN_TEXT_PROBABILITY = Number(process.env.TP ?? 0.3);
 
+// In pixels of the detector's input. It leaves holes in lines of larger type.
+const MAX_RELIABLE_LINE_HEIGHT = 30;
+const IDEAL_LINE_HEIGHT = 20;
+const MIN_PARAGRAPH_LINE_ASPECT_RATIO = 5;
+
 function roundSideLength(length: number): number {
   return Math.max(1, Math.round(length / SIDE_MULTIPLE)) * SIDE_MULTIPLE;
 }
 
-export async function detectText(models: OcrModels, image: GrayImage): Promise<Detection> {
-  const scale = Math.min(
-    MAX_SIDE_LENGTH / Math.max(image.width, image.height),
-    Math.sqrt(MAX_PIXEL_COUNT / (image.width * image.height)),
-  );
+async function detectAtScale(
+  models: OcrModels,
+  image: GrayImage,
+  scale: number,
+): Promise<Detection> {
   const width = roundSideLength(image.width * scale);
   const height = roundSideLength(image.height * scale);
   const probabilities = await models.runDetection(await resizeImage(image, width, height));
-  const pixels = new Uint8Array(probabilities.map((value) => Number(value > MIN_TEXT_PROBABILITY)));
+  const pixels = new Uint8Array(probabilities.length);
+  for (let index = 0; index < pixels.length; index++) {
+    pixels[index] = Number(probabilities[index]! > MIN_TEXT_PROBABILITY);
+  }
   const mask = { pixels, width, height };
-  return {
-    lines: traceTextLines(mask, { x: image.width / width, y: image.height / height }),
-    isVertical: hasVerticalLines(mask),
-  };
+  const lines = traceTextLines(mask, { x: image.width / width, y: image.height / height });
+  return { lines: fitHeightsToSpacing(lines), isVertical: hasVerticalLines(mask) };
+}
+
+/** Returns the lower quartile of the heights of the long lines, or 0 when there is none. */
+function getSmallPrintHeight(lines: TextLine[]): number {
+  const heights = lines
+    .filter((line) => getLineWidth(line) >= MIN_PARAGRAPH_LINE_ASPECT_RATIO * line.height)
+    .map(({ height }) => height)
+    .sort((a, b) => a - b);
+  return heights[Math.floor(heights.length / 4)] ?? 0;
+}
+
+/** Finds the text lines of `image`. A close-up gets a second, cheaper pass at a smaller scale. */
+export async function detectText(models: OcrModels, image: GrayImage): Promise<Detection> {
+  const scale = Math.min(
+    1,
+    MAX_SIDE_LENGTH / Math.max(image.width, image.height),
+    Math.sqrt(MAX_PIXEL_COUNT / (image.width * image.height)),
+  );
+  const detection = await detectAtScale(models, image, scale);
+  const lineHeight = getSmallPrintHeight(detection.lines);
+  if (detection.isVertical || lineHeight * scale <= MAX_RELIABLE_LINE_HEIGHT) return detection;
+  return detectAtScale(models, image, IDEAL_LINE_HEIGHT / lineHeight);
 }

@@ -1,4 +1,5 @@
 import { listKnownNames, listVocabularyWords } from '../ingredients/vocabulary';
+import { LIST_TITLES, OTHER_HEADINGS } from './headings';
 
 export interface LexiconEntry {
   /** The upper-case spelling, with its spaces and punctuation. */
@@ -11,34 +12,13 @@ export interface LexiconEntry {
 
 /** A trie over letters and digits. It ignores spaces and punctuation, which recognition loses. */
 export interface TrieNode {
-  children: Map<string, TrieNode>;
+  /** The character code that leads to this node from its parent. */
+  code: number;
+  children: TrieNode[];
   entry?: LexiconEntry;
 }
 
-export interface Lexicon {
-  root: TrieNode;
-  /** Words that end a name more often than not, such as EXTRACT. */
-  finalWords: Set<string>;
-  /** Words that start a name more often than not, such as SODIUM. */
-  initialWords: Set<string>;
-  /** Every run of NGRAM_LENGTH characters in a known name. */
-  ngrams: Set<string>;
-}
-
 const NGRAM_LENGTH = 5;
-
-const LIST_HEADINGS = ['INGREDIENTS', 'INGREDIENT', 'INGREDIENTES', 'INGREDIENTI', 'INCI'];
-const OTHER_HEADINGS = [
-  'DIRECTIONS',
-  'WARNINGS',
-  'CAUTION',
-  'FREE FROM',
-  'FREE OF',
-  'WITHOUT',
-  'CONTAINS NO',
-  'NOT CONTAIN',
-  'MADE IN',
-];
 
 export function toAlphanumeric(text: string): string {
   return text.toUpperCase().replace(/[^A-Z0-9]/g, '');
@@ -48,23 +28,23 @@ function insertEntries(root: TrieNode, spellings: string[], kind: LexiconEntry['
   spellings.forEach((spelling, index) => {
     let node = root;
     for (const character of toAlphanumeric(spelling)) {
-      if (!node.children.has(character)) node.children.set(character, { children: new Map() });
-      node = node.children.get(character)!;
+      const code = character.charCodeAt(0);
+      const child = node.children.find((candidate) => candidate.code === code);
+      const nextNode = child ?? { code, children: [], entry: undefined };
+      if (!child) node.children = node.children.concat(nextNode);
+      node = nextNode;
     }
     node.entry ??= { spelling, kind, rarity: Math.log(index + 1) / Math.log(spellings.length) };
   });
 }
 
-/** Returns the words that are at `wordIndex` in most of the names that contain them. */
-function findWordsUsuallyAt(names: string[], wordIndex: 0 | -1): Set<string> {
-  const balances = new Map<string, number>();
-  for (const name of names) {
-    const words: string[] = name.match(/[A-Z]+|\d+/g) ?? [];
-    for (const word of words) {
-      balances.set(word, (balances.get(word) ?? 0) + (word === words.at(wordIndex) ? 1 : -1));
-    }
-  }
-  return new Set([...balances].filter(([, balance]) => balance > 0).map(([word]) => word));
+function createTrie(): TrieNode {
+  const root: TrieNode = { code: 0, children: [], entry: undefined };
+  insertEntries(root, [...LIST_TITLES.keys()], 'listHeading');
+  insertEntries(root, OTHER_HEADINGS, 'otherHeading');
+  insertEntries(root, listKnownNames(), 'name');
+  insertEntries(root, listVocabularyWords(), 'word');
+  return root;
 }
 
 function listNgrams(text: string): string[] {
@@ -74,30 +54,12 @@ function listNgrams(text: string): string[] {
   );
 }
 
-function createLexicon(): Lexicon {
-  const names = listKnownNames();
-  const root: TrieNode = { children: new Map() };
-  insertEntries(root, LIST_HEADINGS, 'listHeading');
-  insertEntries(root, OTHER_HEADINGS, 'otherHeading');
-  insertEntries(root, names, 'name');
-  insertEntries(root, listVocabularyWords(), 'word');
-  return {
-    root,
-    finalWords: findWordsUsuallyAt(names, -1),
-    initialWords: findWordsUsuallyAt(names, 0),
-    ngrams: new Set(names.flatMap(listNgrams)),
-  };
-}
+export const LEXICON_TRIE = createTrie();
 
-let lexicon: Lexicon | undefined;
+const KNOWN_NGRAMS = new Set([...listKnownNames(), ...LIST_TITLES.keys()].flatMap(listNgrams));
 
-export function getLexicon(): Lexicon {
-  return (lexicon ??= createLexicon());
-}
-
-/** Returns the share, from 0 to 1, of `text` that resembles ingredient names, even cut-off ones. */
-export function getIngredientLikeness(text: string): number {
-  const textNgrams = text.split(/[,.]/).flatMap(listNgrams);
-  const { ngrams } = getLexicon();
-  return textNgrams.filter((ngram) => ngrams.has(ngram)).length / Math.max(textNgrams.length, 1);
+/** Returns the share, from 0 to 1, of `text` that resembles a list, even with names cut off. */
+export function getListLikeness(text: string): number {
+  const ngrams = text.split(/[,.:()]/).flatMap(listNgrams);
+  return ngrams.filter((ngram) => KNOWN_NGRAMS.has(ngram)).length / Math.max(ngrams.length, 1);
 }

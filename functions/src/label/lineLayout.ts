@@ -17,6 +17,10 @@ function getVerticalOffset(a: TextLine, b: TextLine): number {
   return getCenterY(b, x) - getCenterY(a, x);
 }
 
+export function isAbove(a: TextLine, b: TextLine): boolean {
+  return getVerticalOffset(a, b) > 0;
+}
+
 function isSameRow(a: TextLine, b: TextLine): boolean {
   return Math.abs(getVerticalOffset(a, b)) < MAX_ROW_OFFSET * Math.max(a.height, b.height);
 }

@@ -14,7 +14,7 @@ const EXCERPT_ASPECT_RATIO = Number(process.env.EA ?? 6);
 const EXCERPT_STRETCH = Number(process.env.ES ?? 1.2);
 
 /** The recogniser emits one label per 8 px, and drops characters that are under about 20 px wide. */
-const CHARACTER_WIDTH = Number(process.env.CW ?? 24);
+const CHARACTER_WIDTH = Number(process.env.CW ?? 19);
 const MIN_STRETCH = 0.8;
 const MAX_STRETCH = 3;
 

@@ -1,6 +1,5 @@
 import { detectText } from './detectText';
 import { type GrayImage, rotateImage } from './grayImage';
-import { fitHeightsToSpacing } from './lineLayout';
 import { readExcerpt } from './lineReader';
 import type { OcrModels } from './models';
 import { getLineWidth, rotateLineHalfTurn, type TextLine } from './textLine';
@@ -49,7 +48,7 @@ export async function* generateUprightPages(
   image: GrayImage,
 ): AsyncGenerator<Page> {
   const createPage = (pageImage: GrayImage, lines: TextLine[]): Promise<Page> =>
-    turnPageUpright(models, { image: pageImage, lines: fitHeightsToSpacing(lines) });
+    turnPageUpright(models, { image: pageImage, lines });
 
   const { lines, isVertical } = await detectText(models, image);
   if (!isVertical) yield createPage(image, lines);

@@ -1,79 +1,112 @@
-import { getIngredientLikeness } from './lexicon';
-import { findAdjacentLines, sortInReadingOrder } from './lineLayout';
-import { type LineReading, readExcerpt, readLine } from './lineReader';
+import { getListLikeness } from './lexicon';
+import { findAdjacentLines, isAbove, sortInReadingOrder } from './lineLayout';
+import { readExcerpt, readLine } from './lineReader';
 import type { OcrModels } from './models';
 import type { Page } from './orientPage';
 import { getLineWidth, type TextLine } from './textLine';
 
-type Readings = Map<TextLine, LineReading>;
+/** The text of adjacent lines. */
+type Block = Map<TextLine, string>;
 
 const MIN_EXCERPT_LIKENESS = 0.4;
 const MIN_LINE_LIKENESS = 0.25;
 /** A shorter line is too short to tell an ingredient from other text. */
-const MIN_SEED_ASPECT_RATIO = 2.5;
+const MIN_SEED_ASPECT_RATIO = 2;
 /** The first pass samples every third line, which meets any list of three lines or more. */
 const FIRST_PASS_STRIDE = 3;
-/** A block of this many ingredient lines is taken to be the whole list. */
-const COMPLETE_LIST_LINE_COUNT = 4;
-/** Bounds the time spent on a page of dense print. */
-const MAX_EXCERPT_COUNT = 60;
-const MAX_READ_LINE_COUNT = 70;
+/** With this many names, the first pass is taken to have found the whole list. */
+const COMPLETE_LIST_NAME_COUNT = 6;
+// These bound the time spent on a page of dense print.
+const MAX_SEED_COUNT = 90;
+const MAX_READ_LINE_COUNT = 80;
 
-function isIngredientLine({ text }: LineReading): boolean {
-  return getIngredientLikeness(text) >= MIN_LINE_LIKENESS;
-}
+/** Matches a line that begins with the list's heading, so that the line above is not needed. */
+const OPENING_HEADING = /^[^,]*ngredien[^,]*(:|$)/i;
+/** A Drug Facts box lists its active ingredients far above this heading, often on a single line. */
+const INACTIVE_HEADING = /nactive/i;
 
-function listSeedCandidates(lines: TextLine[]): TextLine[] {
-  const candidates = sortInReadingOrder(
-    lines.filter((line) => getLineWidth(line) >= MIN_SEED_ASPECT_RATIO * line.height),
-  );
-  const firstPass = candidates.filter((_, index) => index % FIRST_PASS_STRIDE === 1);
-  return [...new Set([...firstPass, ...candidates])].slice(0, MAX_EXCERPT_COUNT);
+/** Returns the type's character aspect ratio when an excerpt of `line` resembles a list. */
+async function sampleLine(
+  models: OcrModels,
+  page: Page,
+  line: TextLine,
+): Promise<number | undefined> {
+  const { text, characterAspectRatio } = await readExcerpt(models, page.image, line);
+  return getListLikeness(text) >= MIN_EXCERPT_LIKENESS ? characterAspectRatio : undefined;
 }
 
 /** Reads outwards from `seed`, up to and including the first lines that hold no ingredients. */
-async function readBlock(
-  models: OcrModels,
-  { image, lines }: Page,
-  seed: TextLine,
-  seedExcerpt: LineReading,
-): Promise<Readings> {
-  const readings: Readings = new Map();
+async function readBlock(models: OcrModels, page: Page, seed: TextLine): Promise<Block> {
+  const block: Block = new Map();
+  const seedAspectRatio = await sampleLine(models, page, seed);
+  if (seedAspectRatio === undefined) return block;
+
+  const aspectRatios = [seedAspectRatio];
   const queue = new Set([seed]);
-  const aspectRatios = [seedExcerpt.characterAspectRatio];
   for (const line of queue) {
-    if (readings.size === MAX_READ_LINE_COUNT) break;
+    if (block.size === MAX_READ_LINE_COUNT) break;
     const medianAspectRatio = aspectRatios.sort((a, b) => a - b)[(aspectRatios.length - 1) >> 1]!;
-    const reading = await readLine(models, image, line, medianAspectRatio);
-    readings.set(line, reading);
-    if (!isIngredientLine(reading)) continue;
-    aspectRatios.push(reading.characterAspectRatio);
-    for (const adjacentLine of findAdjacentLines(line, lines)) queue.add(adjacentLine);
+    const reading = await readLine(models, page.image, line, medianAspectRatio);
+    block.set(line, reading.text);
+    const isListLine = getListLikeness(reading.text) >= MIN_LINE_LIKENESS;
+    if (isListLine) aspectRatios.push(reading.characterAspectRatio);
+
+    for (const neighbor of findAdjacentLines(line, page.lines)) {
+      if (queue.has(neighbor)) continue;
+      if (OPENING_HEADING.test(reading.text) && isAbove(neighbor, line)) continue;
+      // Glare can make one line unreadable, so an excerpt checks whether the list goes on past it.
+      if (isListLine || (await sampleLine(models, page, neighbor))) queue.add(neighbor);
+    }
   }
-  return readings;
+  return block;
 }
 
-function isCompleteList(readings: Readings): boolean {
-  return [...readings.values()].filter(isIngredientLine).length >= COMPLETE_LIST_LINE_COUNT;
+function holdsCompleteList(blocks: Block[]): boolean {
+  const text = blocks.flatMap((block) => [...block.values()]).join(' ');
+  const nameCount = text.split(',').filter((entry) => getListLikeness(entry) > 0.8).length;
+  return nameCount >= COMPLETE_LIST_NAME_COUNT && !INACTIVE_HEADING.test(text);
+}
+
+function listTextsInReadingOrder(blocks: Block[]): string[] {
+  const textsByFirstLine = new Map(
+    blocks.map((block) => {
+      const lines = sortInReadingOrder([...block.keys()]);
+      return [lines[0]!, lines.map((line) => block.get(line)!)];
+    }),
+  );
+  return sortInReadingOrder([...textsByFirstLine.keys()]).flatMap((firstLine) =>
+    textsByFirstLine.get(firstLine)!,
+  );
 }
 
 /**
- * Returns the text lines of the ingredient list on `page`, in reading order. Recognition dominates
- * the cost, so it samples short excerpts to locate the list and reads only that block in full.
+ * Returns the text lines of the ingredient lists on `page`, in reading order. Recognition dominates
+ * the cost, so it samples short excerpts to locate the lists and reads only those in full.
  */
 export async function readListLines(models: OcrModels, page: Page): Promise<string[]> {
-  const texts: string[] = [];
-  const unreadLines = new Set(page.lines);
-  for (const seed of listSeedCandidates(page.lines)) {
-    if (!unreadLines.has(seed)) continue;
-    const excerpt = await readExcerpt(models, page.image, seed);
-    if (getIngredientLikeness(excerpt.text) < MIN_EXCERPT_LIKENESS) continue;
-    const readings = await readBlock(models, { ...page, lines: [...unreadLines] }, seed, excerpt);
-    for (const line of sortInReadingOrder([...readings.keys()])) {
-      texts.push(readings.get(line)!.text);
-      unreadLines.delete(line);
+  const blocks: Block[] = [];
+  let unreadLines = page.lines;
+
+  async function readBlocksFrom(seeds: TextLine[]): Promise<void> {
+    for (const seed of seeds) {
+      if (page.lines.length - unreadLines.length >= MAX_READ_LINE_COUNT) return;
+      if (!unreadLines.includes(seed)) continue;
+      const block = await readBlock(models, { ...page, lines: unreadLines }, seed);
+      if (block.size > 0) blocks.push(block);
+      unreadLines = unreadLines.filter((line) => !block.has(line));
     }
-    if (isCompleteList(readings)) break;
   }
-  return texts;
+
+  const seeds = sortInReadingOrder(
+    page.lines
+      .filter((line) => getLineWidth(line) >= MIN_SEED_ASPECT_RATIO * line.height)
+      .sort((a, b) => getLineWidth(b) - getLineWidth(a))
+      .slice(0, MAX_SEED_COUNT),
+  );
+  const isInFirstPass = (index: number): boolean => index % FIRST_PASS_STRIDE === 1;
+  await readBlocksFrom(seeds.filter((_, index) => isInFirstPass(index)));
+  if (!holdsCompleteList(blocks)) {
+    await readBlocksFrom(seeds.filter((_, index) => !isInFirstPass(index)));
+  }
+  return listTextsInReadingOrder(blocks);
 }

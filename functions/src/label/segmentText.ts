@@ -1,5 +1,5 @@
 import { findMatches, type Match } from './findMatches';
-import { getLexicon, type LexiconEntry } from './lexicon';
+import type { LexiconEntry } from './lexicon';
 
 export interface Token {
   kind: LexiconEntry['kind'] | 'number' | 'unmatched';
@@ -63,7 +63,6 @@ function getBoundaryCost({ characters, gaps }: CharacterStream, index: number): 
 
 /** Finds the cheapest segmentation by dynamic programming. `steps[end]` ends at index `end`. */
 function findCheapestSteps(stream: CharacterStream): Step[] {
-  const { root } = getLexicon();
   const upperCase = stream.characters.toUpperCase();
   const steps: Step[] = [{ start: 0, totalCost: 0, kind: 'unmatched' }];
 
@@ -77,7 +76,7 @@ function findCheapestSteps(stream: CharacterStream): Step[] {
       }
     };
 
-    for (const match of findMatches(root, upperCase, start)) {
+    for (const match of findMatches(upperCase, start)) {
       const { kind, spelling, rarity } = match.entry;
       const gapCost = getInnerGapCost(stream, start, match);
       const cost = TOKEN_COST + RARITY_COST * rarity + match.editCost + gapCost;
@@ -98,9 +97,13 @@ function findCheapestSteps(stream: CharacterStream): Step[] {
 /** Restores the prefix and digits of colour index numbers, such as "Cl 7789l" and "C177891". */
 function repairColorIndexes(text: string): string {
   return text.replace(
-    /C[Il1]\s?(\d[\dOIl]{4})(?!\d)/g,
+    /[C(][Il1]\s?(\d[\dOIl]{4})(?!\d)/g,
     (_, digits: string) => `CI ${digits.replace(/O/g, '0').replace(/[Il]/g, '1')}`,
   );
+}
+
+function spellOutPlusMinus(text: string): string {
+  return text.replace(/\+ ?\/ ?-/g, ' MAY CONTAIN ');
 }
 
 /**
@@ -108,7 +111,7 @@ function repairColorIndexes(text: string): string {
  * corrects the first two. Spaces and punctuation are evidence only, since recognition loses many.
  */
 export function segmentText(text: string): Token[] {
-  const stream = toCharacterStream(repairColorIndexes(text));
+  const stream = toCharacterStream(spellOutPlusMinus(repairColorIndexes(text)));
   const steps = findCheapestSteps(stream);
   const tokens: Token[] = [];
   for (let end = stream.characters.length; end > 0; end = steps[end]!.start) {

@@ -1,45 +1,22 @@
-import { getLexicon } from './lexicon';
 import type { Token } from './segmentText';
 
 /** Recognition reads many commas as full stops. Between digits, both belong to a number. */
-function followsSeparator(previous: Token, token: Token): boolean {
-  const isInsideNumber = /\d$/.test(previous.text) && token.kind === 'number';
-  if (isInsideNumber && /^[,.]$/.test(token.gap)) return false;
-  return /[,.;:]/.test(token.gap);
-}
-
-function endsName({ kind, text }: Token): boolean {
-  return kind === 'name' || getLexicon().finalWords.has(text);
-}
-
-function startsName({ kind, text }: Token): boolean {
-  return kind === 'name' || getLexicon().initialWords.has(text);
-}
-
-/** True when the tokens from `index` to the next printed break are all whole names. */
-function hasOnlyNamesUntilBreak(tokens: Token[], index: number): boolean {
-  const token = tokens[index];
-  if (token?.kind !== 'name') return false;
-  const isLast = index === tokens.length - 1 || /[^ -]/.test(token.nextGap);
-  return isLast || hasOnlyNamesUntilBreak(tokens, index + 1);
-}
-
-/** True when a comma was lost before `tokens[index]`. Most are lost at the end of a line. */
-function followsLostSeparator(tokens: Token[], index: number): boolean {
-  const token = tokens[index]!;
-  const previous = tokens[index - 1]!;
-  if (/[(/&+-]/.test(token.gap) || !endsName(previous)) return false;
-  if (token.gap.includes('\n')) return startsName(token);
-  return hasOnlyNamesUntilBreak(tokens, index);
+function followsSeparator(previous: Token, { kind, gap }: Token): boolean {
+  const isInsideNumber = /\d$/.test(previous.text) && kind === 'number' && /^[,.]$/.test(gap);
+  const followsAbbreviation = previous.text.toUpperCase() === 'NO' && kind === 'number';
+  const followsPercentage = previous.kind === 'number' && gap.includes('%') && !gap.includes('(');
+  return followsPercentage || (/[,.;:]/.test(gap) && !isInsideNumber && !followsAbbreviation);
 }
 
 /** True for a letter or two that a barcode, icon or bullet adds beside a whole name. */
 function isStrayMark(tokens: Token[], index: number): boolean {
   const { kind, text, gap, nextGap } = tokens[index]!;
   if (kind === 'name' || text.length > 2 || /[-%]/.test(gap + nextGap)) return false;
-  const startsLine = gap.includes('\n') && tokens[index + 1]?.kind === 'name';
-  const isAlone = /[,.\n]/.test(gap) && /[,.\n]/.test(nextGap);
-  return kind === 'unmatched' && (startsLine || isAlone);
+  const followsSeparatorOrStart = index === 0 || /[,.\n]/.test(gap);
+  const isAlone = followsSeparatorOrStart && /[,.\n]/.test(nextGap);
+  const precedesName = followsSeparatorOrStart && tokens[index + 1]?.kind === 'name';
+  if (kind === 'unmatched') return isAlone || precedesName;
+  return isAlone && /[,.]/.test(gap) && /[,.] |\n/.test(nextGap) && kind === 'number';
 }
 
 function removeStrayMarks(tokens: Token[]): Token[] {
@@ -50,16 +27,12 @@ function removeStrayMarks(tokens: Token[]): Token[] {
   });
 }
 
-/** Groups the tokens of a list into one entry per ingredient. */
+/** Groups the tokens of a list at its printed separators. */
 export function splitEntries(listTokens: Token[]): Token[][] {
   const tokens = removeStrayMarks(listTokens);
   const entries: Token[][] = [];
   tokens.forEach((token, index) => {
-    const startsEntry =
-      index === 0 ||
-      followsSeparator(tokens[index - 1]!, token) ||
-      followsLostSeparator(tokens, index);
-    if (startsEntry) entries.push([token]);
+    if (index === 0 || followsSeparator(tokens[index - 1]!, token)) entries.push([token]);
     else entries.at(-1)!.push(token);
   });
   return entries;

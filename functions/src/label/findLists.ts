@@ -1,4 +1,11 @@
+import { DEFAULT_TITLE, LIST_TITLES } from './headings';
 import type { Token } from './segmentText';
+
+export interface TokenList {
+  /** One of the values of LIST_TITLES. */
+  title: string;
+  tokens: Token[];
+}
 
 /** A range of tokens in which ingredient names outweigh other text. `end` is exclusive. */
 interface Span {
@@ -46,9 +53,10 @@ function isHeading({ kind }: Token): boolean {
   return kind === 'listHeading' || kind === 'otherHeading';
 }
 
-function followsListHeading(tokens: Token[], { start }: Span): boolean {
+/** Returns the title of the list heading that introduces the span, if there is one. */
+function findTitle(tokens: Token[], { start }: Span): string | undefined {
   const precedingTokens = tokens.slice(Math.max(0, start - MAX_TOKENS_AFTER_HEADING), start);
-  return precedingTokens.findLast(isHeading)?.kind === 'listHeading';
+  return LIST_TITLES.get(precedingTokens.findLast(isHeading)?.text ?? '');
 }
 
 /** Returns the tokens of `span`, with the unmatched text that shares its first and last lines. */
@@ -62,12 +70,14 @@ function sliceSpan(tokens: Token[], span: Span): Token[] {
 }
 
 /** Returns the parts of `tokens` that are ingredient lists, without headings, claims and codes. */
-export function findListSpans(tokens: Token[]): Token[][] {
+export function findLists(tokens: Token[]): TokenList[] {
   const spans = findPositiveSpans(tokens).filter(({ start, end }) =>
     tokens.slice(start, end).some(({ kind }) => kind === 'name'),
   );
   const minScore = Math.min(MIN_INDEPENDENT_SCORE, Math.max(...spans.map(({ score }) => score)));
-  return spans
-    .filter((span) => span.score >= minScore || followsListHeading(tokens, span))
-    .map((span) => sliceSpan(tokens, span));
+  return spans.flatMap((span) => {
+    const title = findTitle(tokens, span);
+    if (title === undefined && span.score < minScore) return [];
+    return { title: title ?? DEFAULT_TITLE, tokens: sliceSpan(tokens, span) };
+  });
 }
