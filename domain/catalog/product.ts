@@ -9,6 +9,8 @@ export type ProductCaution =
   /** An ingredient with a comedogenicity grade of 4 or 5. */
   | 'comedogenic'
   | 'dryingAlcohol'
+  /** A common contact allergen other than fragrance, such as methylisothiazolinone. */
+  | 'sensitiser'
   /** Urea or witch hazel. */
   | 'rednessTrigger'
   /** A gentle active in addition to the active of the treatment step. */
@@ -33,6 +35,7 @@ export interface Product {
   cautions?: readonly ProductCaution[];
   /** The inclusive range of Monk tones that a sunscreen's tint or white cast suits. */
   monkToneRange?: readonly [number, number];
+  /** A tinted sunscreen is offered only for dark spots. */
   isTinted?: boolean;
 }
 

@@ -1,7 +1,6 @@
 import type { Budget, SkinAnswers } from '../profile/profile';
 import { CONCERN_PRIORITY } from '../routine/concerns';
 import type { ProductPick, StepPlan } from '../routine/routine';
-import { isMarkProne } from '../routine/skinTraits';
 import { CATALOG_CURRENCY, getTier, type Product } from './product';
 import { listSuitableProducts } from './suitability';
 
@@ -15,7 +14,7 @@ const TIER_ORDER: Record<Budget, readonly Budget[]> = {
 /** Returns the priority index of the first concern that `product` and `answers` share. */
 function getConcernRank(product: Product, answers: SkinAnswers): number {
   // Iron oxides block the visible light that darkens marks, which outweighs every other match.
-  if (product.isTinted && isMarkProne(answers)) return -1;
+  if (product.isTinted) return -1;
   const index = CONCERN_PRIORITY.findIndex(
     (concern) => product.concerns?.includes(concern) && answers.concerns.includes(concern),
   );

@@ -1,17 +1,19 @@
 import { isClogProne, needsGentleCare, type SkinAnswers } from '../profile/profile';
-import { isDryProne } from '../routine/skinTraits';
 import type { StepPlan } from '../routine/routine';
+import { isDryProne, isMarkProne } from '../routine/skinTraits';
 import { CATALOG } from './catalog';
 import type { Product, ProductCaution } from './product';
 
 /** For each caution, the profiles that must not be offered a product that carries it. */
 const IS_EXCLUDED: Record<ProductCaution, (answers: SkinAnswers) => boolean> = {
   fragrance: needsGentleCare,
+  sensitiser: needsGentleCare,
   comedogenic: isClogProne,
   dryingAlcohol: (answers) => needsGentleCare(answers) || isDryProne(answers),
   rednessTrigger: (answers) => answers.concerns.includes('redness'),
   extraActive: needsGentleCare,
-  highStrength: needsGentleCare,
+  highStrength: (answers) =>
+    needsGentleCare(answers) || isDryProne(answers) || isMarkProne(answers),
 };
 
 function isSuitableProduct(product: Product, answers: SkinAnswers): boolean {

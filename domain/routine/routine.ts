@@ -15,11 +15,18 @@ export type ProductForm = (typeof PRODUCT_FORMS)[number];
 export const PERIOD_LABELS: Record<Period, string> = { AM: 'Morning', PM: 'Evening' };
 
 /** The choices that define a step. Its text and picks are derived from these and the profile. */
-export const stepPlanSchema = z.object({
-  stepType: z.enum(STEP_TYPES),
-  activeIngredientId: z.nullable(z.enum(ACTIVE_IDS)),
-  daysPerWeek: z.int().check(z.gte(1), z.lte(7)),
-});
+export const stepPlanSchema = z
+  .object({
+    stepType: z.enum(STEP_TYPES),
+    activeIngredientId: z.nullable(z.enum(ACTIVE_IDS)),
+    daysPerWeek: z.int().check(z.gte(1), z.lte(7)),
+  })
+  .check(
+    z.refine(
+      (step) => (step.stepType === 'treatment') === (step.activeIngredientId !== null),
+      'activeIngredientId must be set for a treatment and null for every other stepType.',
+    ),
+  );
 
 /** The ordered steps of both periods. A period has at most one step of each type. */
 export const routinePlansSchema = z.object({

@@ -59,11 +59,11 @@ export function proposeGentlerActive(week: Week, treatment: Treatment, reason: s
 
 /**
  * True when swapping `treatment` for `activeId` leaves the leading concern and each of the week's
- * signals as well covered as before. A strong active is never replaced this way, because it needs
- * months to show a result.
+ * signals as well covered as before. An active that the user builds up gradually is never replaced
+ * this way, because it needs months to show a result.
  */
 function isReplaceable(week: Week, treatment: Treatment, activeId: ActiveId): boolean {
-  if (isStrongActive(treatment.activeId)) return false;
+  if (canIrritate(treatment.activeId)) return false;
   const otherIds = week.treatments
     .filter((other) => other !== treatment)
     .map((other) => other.activeId);

@@ -1,11 +1,73 @@
+import { quantile } from 'simple-statistics';
 import * as z from 'zod/mini';
 
-import { skinAnswersSchema } from '@domain/profile/profile';
+import type { CallableRequest } from '@domain/contracts/callables';
+import { CONCERNS, skinAnswersSchema, type SkinAnswers } from '@domain/profile/profile';
 import { generateRoutines } from '@domain/routine/generateRoutines';
-import type { RoutineSteps } from '@domain/routine/routine';
+import { planRoutines } from '@domain/routine/planRoutines';
+import { PERIODS, type RoutineSteps } from '@domain/routine/routine';
+import { listDates } from '@domain/time/localDate';
+import { generateWeeklyPlan } from '@domain/weeklyPlan/generateWeeklyPlan';
+
+import { checkCatalog, checkPicks } from '../routines/checkPicks';
+import { listAllQuizAnswers } from '../routines/quizAnswers';
+import { readReferenceProducts } from '../routines/referenceProducts';
+import type { Measurement } from '../task';
 
 const inputSchema = z.object({ profile: skinAnswersSchema });
 
 export async function predict(input: unknown): Promise<RoutineSteps> {
   return generateRoutines(inputSchema.parse(input).profile);
+}
+
+export async function evaluate(dataDirectory: string): Promise<Measurement[]> {
+  const references = readReferenceProducts(dataDirectory);
+  return [...checkCatalog(references), ...checkPicks(references)];
+}
+
+function createFullWeek(profile: SkinAnswers): CallableRequest<'weeklyPlan'> {
+  const routines = planRoutines(profile);
+  const dates = listDates('2027-01-04', 7);
+  return {
+    profile,
+    routines,
+    logs: dates.flatMap((date) =>
+      PERIODS.map((period) => ({
+        date,
+        period,
+        routineId: period,
+        status: 'complete',
+        completedAt: null,
+        steps: routines[period].map((step) => ({ ...step, status: 'done' })),
+      })),
+    ),
+    checkIns: dates.map((date) => ({ date, feelScore: 2, tags: ['itchy', 'tight', 'breakout'] })),
+    scans: [],
+  };
+}
+
+function measureCalls<Input>(
+  name: string,
+  inputs: Input[],
+  call: (input: Input) => unknown,
+): Measurement {
+  const durations = inputs.map((input) => {
+    const startTime = performance.now();
+    call(input);
+    return performance.now() - startTime;
+  });
+  const formatQuantile = (probability: number): string =>
+    `${quantile(durations, probability).toFixed(3)} ms`;
+  return { name, value: `median ${formatQuantile(0.5)}, p99 ${formatQuantile(0.99)}` };
+}
+
+export async function benchmark(): Promise<Measurement[]> {
+  const allAnswers = listAllQuizAnswers();
+  const largestAnswers = allAnswers.filter(({ concerns }) => concerns.length === CONCERNS.length);
+  return [
+    measureCalls('Routines, first call', largestAnswers.slice(0, 1), generateRoutines),
+    measureCalls('Routines, all quiz answers', allAnswers, generateRoutines),
+    measureCalls('Routines, all concerns', largestAnswers, generateRoutines),
+    measureCalls('Weekly plan, full week', largestAnswers.map(createFullWeek), generateWeeklyPlan),
+  ];
 }

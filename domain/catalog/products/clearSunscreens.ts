@@ -8,7 +8,8 @@ export const CLEAR_SUNSCREENS: readonly Product[] = [
     approxPrice: 12.99,
     form: 'bottle',
     keyIngredients: ['Avobenzone', 'Octocrylene', 'Glycerin'],
-    skinTypes: ['normal', 'dry', 'sensitive', 'combination', 'oily'],
+    skinTypes: ['normal', 'dry', 'combination', 'oily'],
+    cautions: ['sensitiser'],
   },
   {
     id: 'e-l-f-holy-hydration-face-cream-spf-30',
@@ -28,7 +29,7 @@ export const CLEAR_SUNSCREENS: readonly Product[] = [
     approxPrice: 13.99,
     form: 'pump',
     keyIngredients: ['Avobenzone', 'Octocrylene', 'Ceramides'],
-    skinTypes: ['oily', 'combination'],
+    skinTypes: ['oily', 'combination', 'sensitive', 'normal', 'dry'],
     concerns: ['acne', 'oiliness'],
   },
   {
@@ -133,6 +134,7 @@ export const CLEAR_SUNSCREENS: readonly Product[] = [
     keyIngredients: ['Avobenzone', 'Octocrylene', 'Glycerin'],
     skinTypes: ['oily', 'combination', 'normal'],
     concerns: ['wrinkles'],
+    cautions: ['sensitiser'],
   },
   {
     id: 'paula-s-choice-clear-ultra-light-daily-hydrating-fluid-spf-30',

@@ -27,6 +27,7 @@ export const GENTLE_TREATMENTS: readonly Product[] = [
     form: 'dropper',
     activeId: 'niacinamide',
     keyIngredients: ['Niacinamide', 'Zinc'],
+    skinTypes: ['oily', 'combination', 'normal', 'sensitive'],
     concerns: ['acne', 'oiliness'],
   },
   {
@@ -37,6 +38,7 @@ export const GENTLE_TREATMENTS: readonly Product[] = [
     form: 'bottle',
     activeId: 'niacinamide',
     keyIngredients: ['Niacinamide', 'Squalane', 'Hyaluronic acid'],
+    skinTypes: ['dry', 'sensitive', 'normal', 'combination', 'oily'],
     concerns: ['redness', 'dryness'],
   },
   {
@@ -67,7 +69,7 @@ export const GENTLE_TREATMENTS: readonly Product[] = [
     form: 'dropper',
     activeId: 'peptides',
     keyIngredients: ['Peptides', 'Hyaluronic acid', 'Glycerin'],
-    concerns: ['wrinkles', 'dryness'],
+    skinTypes: ['dry', 'sensitive', 'normal'],
   },
   {
     id: 'the-inkey-list-collagen-booster-firming-peptide-serum',
@@ -77,7 +79,7 @@ export const GENTLE_TREATMENTS: readonly Product[] = [
     form: 'bottle',
     activeId: 'peptides',
     keyIngredients: ['Peptides', 'Hyaluronic acid', 'Glycerin'],
-    concerns: ['darkSpots'],
+    skinTypes: ['oily', 'combination', 'normal'],
   },
   {
     id: 'the-ordinary-multi-peptide-ha-serum',
@@ -123,7 +125,7 @@ export const GENTLE_TREATMENTS: readonly Product[] = [
     approxPrice: 10.0,
     form: 'bottle',
     activeId: 'hyaluronicAcid',
-    keyIngredients: ['Hyaluronic acid', 'Peptides', 'Glycerin'],
+    keyIngredients: ['Hyaluronic acid', 'Glycerin'],
     concerns: ['acne', 'oiliness'],
   },
   {

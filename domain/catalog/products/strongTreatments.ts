@@ -114,7 +114,7 @@ export const STRONG_TREATMENTS: readonly Product[] = [
     approxPrice: 65.0,
     form: 'pump',
     activeId: 'retinol',
-    keyIngredients: ['Retinol', 'Ceramides', 'Peptides'],
+    keyIngredients: ['Retinol', 'Ceramides', 'Hyaluronic acid'],
     concerns: ['wrinkles'],
   },
   {
@@ -170,7 +170,7 @@ export const STRONG_TREATMENTS: readonly Product[] = [
     approxPrice: 15.99,
     form: 'bottle',
     activeId: 'vitaminC',
-    keyIngredients: ['Vitamin C', 'Peptides', 'Glycerin'],
+    keyIngredients: ['Vitamin C', 'Glycerin'],
   },
   {
     id: 'first-aid-beauty-10-vitamin-c-brightening-serum',
@@ -188,7 +188,7 @@ export const STRONG_TREATMENTS: readonly Product[] = [
     approxPrice: 55.0,
     form: 'dropper',
     activeId: 'vitaminC',
-    keyIngredients: ['Vitamin C', 'Peptides', 'Hyaluronic acid'],
+    keyIngredients: ['Vitamin C', 'Hyaluronic acid', 'Panthenol'],
     concerns: ['darkSpots'],
   },
 ];

@@ -1,18 +1,6 @@
 import type { Concern, SkinType } from '../../profile/profile';
 import type { LeadingConcern, TextBySkinType } from './explanation';
 
-/** Each concern as the object of a sentence. */
-export const CONCERN_NOUNS: Record<Concern, string> = {
-  acne: 'breakouts',
-  redness: 'redness',
-  darkSpots: 'dark spots',
-  wrinkles: 'fine lines',
-  texture: 'rough texture',
-  oiliness: 'shine',
-  dullness: 'dullness',
-  dryness: 'dryness',
-};
-
 const SKIN_TYPE_CLAUSES: TextBySkinType = {
   oily: 'your skin is oily',
   dry: 'your skin is dry',
@@ -24,9 +12,9 @@ const SKIN_TYPE_CLAUSES: TextBySkinType = {
 /** Each predicate has the skin as its subject. */
 const CONCERN_PREDICATES: Record<Concern, string> = {
   acne: 'breaks out',
-  redness: 'is prone to redness',
+  redness: 'shows redness',
   darkSpots: 'has dark spots',
-  wrinkles: 'is showing lines',
+  wrinkles: 'shows some lines',
   texture: 'feels rough',
   oiliness: 'gets shiny',
   dullness: 'looks dull',

@@ -5,6 +5,7 @@ import { summarizeAnswers } from './answerSummary';
 import {
   formatHow,
   getFacialHairRow,
+  getFragranceNote,
   type Explanation,
   type StepContext,
   type TextByConcern,
@@ -20,7 +21,7 @@ const INSTRUCTIONS: Record<Period, string> = {
 const WHY_BY_SKIN_TYPE: Record<Period, TextBySkinType> = {
   AM: {
     oily: 'Oil builds up while you sleep, and a quick wash clears it.',
-    dry: 'A short, mild wash wakes it up and leaves its own oils in place.',
+    dry: 'A short, mild wash clears the night’s sweat and leaves your own oils in place.',
     combination: 'Your forehead and nose get oily overnight, so they need this wash most.',
     normal: 'A quick wash clears the night’s sweat and oil.',
     sensitive: 'A brief, mild wash clears the night’s sweat without setting it off.',
@@ -28,9 +29,10 @@ const WHY_BY_SKIN_TYPE: Record<Period, TextBySkinType> = {
   PM: {
     oily: 'By evening it holds a day of oil, sweat and sunscreen, which water alone won’t shift.',
     dry: 'Sunscreen and grime have to come off, but the little oil you have should stay.',
-    combination: 'Sunscreen and grime sit all over it, and thickest on your forehead and nose.',
-    normal: 'A day of sunscreen, sweat and grime needs more than water to shift it.',
-    sensitive: 'Sweat, grime and sunscreen can irritate it if they stay on overnight.',
+    combination:
+      'By evening, oil, grime and sunscreen have built up, most of all on your forehead and nose.',
+    normal: 'A day of sunscreen, sweat and grime takes more than water to shift.',
+    sensitive: 'A day’s sweat, grime and sunscreen can irritate it, so they need to come off.',
   },
 };
 
@@ -38,8 +40,8 @@ const WHY_BY_CONCERN: Record<Period, TextByConcern> = {
   AM: {
     acne: 'That leaves less to block your pores.',
     redness: 'Keeping it gentle means you start the day less flushed.',
-    darkSpots: 'Sunscreen, your best defence against marks, then goes on evenly.',
-    wrinkles: 'Sunscreen, your best defence against lines, then goes on evenly.',
+    darkSpots: 'It also helps sunscreen go on evenly, and that’s your best defence against marks.',
+    wrinkles: 'It also helps sunscreen go on evenly, and that’s your best defence against lines.',
     texture: 'It also lifts loose flakes, with no scrubbing.',
     oiliness: 'Start clean and the shine takes longer to show.',
     dullness: 'Clean skin reflects light better, so you look fresher.',
@@ -49,12 +51,12 @@ const WHY_BY_CONCERN: Record<Period, TextByConcern> = {
   PM: {
     acne: 'For fewer blocked pores, this is the wash that counts.',
     redness: 'A clean face has the whole night to settle.',
-    darkSpots: 'Your treatment reaches marks best on a clean face.',
-    wrinkles: 'Your treatment does most for lines on a clean face.',
-    texture: 'Left on, that build-up makes bumps more obvious.',
+    darkSpots: 'Anything you use on marks works best on a clean face.',
+    wrinkles: 'Anything you use on lines works best on a clean face.',
+    texture: 'Left on overnight, build-up adds to the bumps.',
     oiliness: 'Go to bed clean and you wake up less greasy.',
-    dullness: 'That film is part of what makes a face look tired.',
-    dryness: 'Moisture also sinks in better once that layer is gone.',
+    dullness: 'Take the day’s film off and you look less tired.',
+    dryness: 'Moisturiser then sinks in better, which eases the dryness.',
     none: 'If you only wash once a day, make it this one.',
   },
 };
@@ -72,9 +74,9 @@ const WHAT_BY_SKIN_TYPE: TextBySkinType = {
 
 const EXPECTATION_BY_CONCERN: TextByConcern = {
   acne: 'You’ll feel cleaner from day one, but washing alone won’t clear spots.',
-  redness: 'If soap was adding to the redness, you may see less in 1 to 2 weeks.',
+  redness: 'If you’re switching from soap, redness may ease in 1 to 2 weeks.',
   darkSpots: 'You’ll feel cleaner from day one. Fading marks is a job for the later steps.',
-  wrinkles: 'It works from day one, and skin that isn’t stripped shows its lines less.',
+  wrinkles: 'You’ll feel cleaner from day one, without the tightness that makes lines stand out.',
   texture: 'Your face may feel a little smoother in 1 to 2 weeks.',
   oiliness: 'Shine drops straight away and stays down for a few hours.',
   dullness: 'You may look a little fresher within a week.',
@@ -130,12 +132,10 @@ export function explainCleanser(context: StepContext): Explanation {
   const { answers, leadingConcern, period, step } = context;
   const { skinType } = answers;
   const durationSeconds = getWashSeconds(answers, period);
-  const fragranceNote =
-    needsGentleCare(answers) && skinType !== 'sensitive' ? ' Keep it fragrance-free.' : '';
   return {
     instruction: INSTRUCTIONS[period],
     why: `${summarizeAnswers(skinType, leadingConcern)} ${WHY_BY_SKIN_TYPE[period][skinType]} ${WHY_BY_CONCERN[period][leadingConcern]}`,
-    what: `${WHAT_BY_SKIN_TYPE[skinType]}${fragranceNote} ${EXPECTATION_BY_CONCERN[leadingConcern]}`,
+    what: `${WHAT_BY_SKIN_TYPE[skinType]}${getFragranceNote(answers)} ${EXPECTATION_BY_CONCERN[leadingConcern]}`,
     how: formatHow([
       ['Amount', 'A coin-sized blob.'],
       ['Technique', TECHNIQUE_BY_SKIN_TYPE[skinType]],

@@ -1,4 +1,10 @@
-import type { Concern, FacialHair, SkinAnswers, SkinType } from '../../profile/profile';
+import {
+  needsGentleCare,
+  type Concern,
+  type FacialHair,
+  type SkinAnswers,
+  type SkinType,
+} from '../../profile/profile';
 import type { Period, RoutinePlans, RoutineStep, StepPlan } from '../routine';
 
 export type LeadingConcern = Concern | 'none';
@@ -33,6 +39,13 @@ const FACIAL_HAIR_ROW_LABELS: TextByFacialHair = {
 export function getFacialHairRow(answers: SkinAnswers, texts: TextByFacialHair): HowRow {
   const facialHair = answers.facialHair ?? 'unknown';
   return [FACIAL_HAIR_ROW_LABELS[facialHair], texts[facialHair]];
+}
+
+/** Returns a sentence with a leading space, unless the text for sensitive skin already says it. */
+export function getFragranceNote(answers: SkinAnswers): string {
+  return needsGentleCare(answers) && answers.skinType !== 'sensitive'
+    ? ' Keep it fragrance-free.'
+    : '';
 }
 
 export function formatHow(rows: readonly HowRow[]): string {

@@ -1,9 +1,9 @@
-import { needsGentleCare } from '../../profile/profile';
 import { formatFrequency } from '../frequency';
 import type { Period } from '../routine';
 import {
   formatHow,
   getFacialHairRow,
+  getFragranceNote,
   type Explanation,
   type StepContext,
   type TextByConcern,
@@ -20,52 +20,54 @@ const INSTRUCTIONS: Record<Period, string> = {
 
 const WHY_BY_SKIN_TYPE: Record<Period, TextBySkinType> = {
   AM: {
-    oily: 'You said your skin is oily, but oil isn’t water, and it still needs some after a wash.',
-    dry: 'You said your skin is dry, so it loses water faster than most. This slows the loss all day.',
+    oily: 'Oil isn’t the same as moisture, so even oily skin like yours needs topping up.',
+    dry: 'Dry skin like yours loses water faster than most, and this slows the loss all day.',
     combination:
-      'You said you have combination skin, so your cheeks can dry out even while your nose shines.',
-    normal: 'You said your skin is normal. Wind, heating and razors all wear at that balance.',
+      'With combination skin like yours, your cheeks can dry out even while your nose shines.',
+    normal:
+      'Even normal skin like yours loses water to wind and dry indoor air, and this slows the loss.',
     sensitive:
-      'You said your skin is sensitive. This puts a layer between it and the day’s wind, cold and dry air.',
+      'Sensitive skin like yours needs a layer between it and the day’s wind, cold and dry air.',
   },
   PM: {
-    oily: 'Even your oily skin loses water overnight, and a light layer is enough to hold it in.',
-    dry: 'Your dry skin loses water through the night. This is how you wake up without the tightness.',
+    oily: 'You said your skin is oily, but it still loses water overnight, and a light layer is enough to hold it in.',
+    dry: 'You said your skin is dry, and it keeps losing water as you sleep. This holds it in until morning.',
     combination:
-      'With your combination skin, night is when the drier cheeks get to catch up with the rest.',
-    normal: 'Your normal skin repairs itself overnight, and does it best when it stays hydrated.',
+      'You said you have combination skin. Overnight, this lets your drier cheeks catch up with the rest.',
+    normal:
+      'You said your skin is normal. It repairs itself overnight, and does that best with moisture held in.',
     sensitive:
-      'Your sensitive skin rebuilds its outer layer overnight, and this keeps it covered while it does.',
+      'You said your skin is sensitive. It rebuilds its outer layer overnight, and this keeps it covered while it does.',
   },
 };
 
 const WHY_BY_CONCERN: Record<Period, TextByConcern> = {
   AM: {
     acne: 'Drying out your breakouts won’t clear them, and hydrated skin copes better with treatment.',
-    redness: 'You also mentioned redness, which flares less when skin is well hydrated.',
-    darkSpots: 'You also want dark spots to fade, and comfortable skin makes fewer new ones.',
+    redness: 'The redness you mentioned flares less when your face is well hydrated.',
+    darkSpots: 'Moisturiser also heads off the irritation that can deepen your dark spots.',
     wrinkles: 'The fine lines you mentioned look deeper on skin that’s short of water.',
     texture: 'The rough patches you mentioned lie flatter once they’re softened.',
-    oiliness: 'You mentioned shine, and skipping this step won’t reduce it.',
+    oiliness: 'The shine you mentioned is no reason to skip it.',
     dullness: 'For the dullness you mentioned, this is the quickest lift there is.',
     dryness: 'For the dryness you mentioned, no step matters more.',
-    none: 'With no concerns to treat, the job is simply to keep it comfortable.',
+    none: 'With no concerns to treat, staying comfortable is the whole job.',
   },
   PM: {
-    acne: 'Treating breakouts can be drying, so this makes it easier to keep going.',
+    acne: 'Treating breakouts can be drying, and moisturiser makes it easier to keep going.',
     redness: 'Hydrated skin is slower to sting, which helps with your redness.',
-    darkSpots: 'It also guards against irritation, which can deepen your dark spots.',
-    wrinkles: 'It also plumps the surface, so your fine lines look softer by morning.',
-    texture: 'It also softens your rough patches, so they shed more evenly.',
-    oiliness: 'It won’t add to the daytime shine you mentioned.',
-    dullness: 'You mentioned dullness, and a hydrated face looks better rested.',
-    dryness: 'Hours of undisturbed contact are just what your flaky patches need.',
-    none: 'It also seals in the step before it.',
+    darkSpots: 'The less irritated your skin, the easier it is for dark spots to fade.',
+    wrinkles: 'Your fine lines may look softer for it, too.',
+    texture: 'Your rough patches soften too, so they shed more evenly.',
+    oiliness: 'Going without won’t cut the shine you mentioned.',
+    dullness: 'Waking up hydrated takes the edge off dullness, too.',
+    dryness: 'For your dryness, that means hours of help with nothing to wear it off.',
+    none: 'Moisturiser also seals in the step before it.',
   },
 };
 
 const WHAT_BY_SKIN_TYPE: TextBySkinType = {
-  oily: 'A lightweight moisturiser. Ingredients like glycerin or hyaluronic acid hold water in your skin with no greasy film.',
+  oily: 'A lightweight moisturiser. Ingredients like glycerin or hyaluronic acid hold water in your skin without feeling heavy.',
   dry: 'A moisturiser that does two jobs: glycerin draws in water, and softening oils or waxes stop it escaping.',
   combination:
     'A light moisturiser. Ingredients like glycerin or hyaluronic acid hydrate your cheeks without greasing your forehead.',
@@ -76,9 +78,9 @@ const WHAT_BY_SKIN_TYPE: TextBySkinType = {
 };
 
 const EXPECTATION_BY_CONCERN: TextByConcern = {
-  acne: 'Look for “non-comedogenic”, meaning unlikely to block pores. Tightness should ease within days.',
+  acne: '“Non-comedogenic” on a label means unlikely to block pores. Expect less tightness within days.',
   redness: 'Your skin may feel calmer and sting less in 1 to 2 weeks.',
-  darkSpots: 'It won’t fade marks by itself, but your skin should feel softer within days.',
+  darkSpots: 'Marks won’t fade from this alone, but your face should feel softer within days.',
   wrinkles: 'Shallow lines may look softer within a week, for as long as you keep it up.',
   texture: 'Rough patches may feel smoother in 1 to 2 weeks.',
   oiliness: 'It should sink in within minutes, and any tightness should ease within days.',
@@ -110,7 +112,7 @@ const MISTAKE_BY_CONCERN: TextByConcern = {
   darkSpots: 'Skin-lightening creams. Some leave permanent patches.',
   wrinkles: 'Stopping at the jaw. Your neck shows lines just as early.',
   texture: 'Picking at flakes. Soften them and they come away by themselves.',
-  oiliness: 'Piling it on. If you’re still shiny after five minutes, use less next time.',
+  oiliness: 'Skipping it on shiny days. Use less on your nose and forehead instead.',
   dullness: 'Saving it for dry days. The fresher look comes from daily use.',
   dryness: 'Waiting until your face feels tight. Get it on within minutes of washing.',
   none: 'Using body lotion instead. It’s often too heavy and perfumed for a face.',
@@ -120,7 +122,7 @@ const FACIAL_HAIR_TIPS: Record<Period, TextByFacialHair> = {
   AM: {
     unknown: 'If you shave, use this in place of an alcohol aftershave.',
     cleanShaven: 'This is your aftershave. It soothes where an alcohol splash would sting.',
-    stubble: 'Rub against the grain to reach the skin, then smooth the hair back down.',
+    stubble: 'Work it against the grain to reach the skin, then smooth the hair back down.',
     beard: 'Push it through to the skin with your fingertips. That’s where itch and flakes start.',
   },
   PM: {
@@ -139,12 +141,10 @@ const TIMES: Record<Period, string> = {
 export function explainMoisturiser(context: StepContext): Explanation {
   const { answers, leadingConcern, period, step } = context;
   const { skinType } = answers;
-  const fragranceNote =
-    needsGentleCare(answers) && skinType !== 'sensitive' ? ' Keep it fragrance-free.' : '';
   return {
     instruction: INSTRUCTIONS[period],
     why: `${WHY_BY_SKIN_TYPE[period][skinType]} ${WHY_BY_CONCERN[period][leadingConcern]}`,
-    what: `${WHAT_BY_SKIN_TYPE[skinType]}${fragranceNote} ${EXPECTATION_BY_CONCERN[leadingConcern]}`,
+    what: `${WHAT_BY_SKIN_TYPE[skinType]}${getFragranceNote(answers)} ${EXPECTATION_BY_CONCERN[leadingConcern]}`,
     how: formatHow([
       ['Amount', AMOUNT_BY_SKIN_TYPE[skinType]],
       ['Technique', TECHNIQUE_BY_SKIN_TYPE[skinType]],

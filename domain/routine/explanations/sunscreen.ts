@@ -12,52 +12,45 @@ import {
 } from './explanation';
 
 const DURATION_SECONDS = 40;
+const MAX_UNIVERSAL_TINT_TONE = 7;
 
 type ToneGroup = 'light' | 'medium' | 'deep';
 
 const WHY_BY_TONE: Record<ToneGroup, string> = {
-  light: 'your skin can burn quickly, and everyday sun adds up',
-  medium: 'you may tan before you burn, but the damage still adds up',
-  deep: 'you may rarely burn, but sun still deepens marks and ages skin',
+  light: 'can burn quickly, and even the sun on your commute adds up',
+  medium: 'may tan before it burns, but sun damage still adds up',
+  deep: 'may rarely burn, but the sun still ages it over time',
 };
 
 const WHY_BY_CONCERN: TextByConcern = {
-  acne: 'It also darkens the marks your breakouts leave behind.',
-  redness: 'Sun is also a common trigger for the redness you mentioned.',
+  acne: 'Daylight also darkens the marks your breakouts leave behind.',
+  redness: 'Sunlight is also a common trigger for the redness you mentioned.',
   darkSpots: 'Your dark spots can’t fade while daylight keeps topping them up.',
-  wrinkles: 'Nothing else you do will slow your fine lines as much as this.',
-  texture: 'Sun also thickens the surface, adding to the roughness you mentioned.',
-  oiliness: 'The shine you mentioned is no protection against it.',
-  dullness: 'Over time, sun adds to the dullness you mentioned.',
-  dryness: 'Sun also weakens the outer layer, adding to your dryness.',
+  wrinkles: 'No other step does as much to slow the lines you mentioned.',
+  texture: 'UV light also thickens the surface, adding to the roughness you mentioned.',
+  oiliness: 'You mentioned shine, but oil is no protection.',
+  dullness: 'UV light is also one cause of the dullness you mentioned.',
+  dryness: 'UV light also weakens the outer layer, adding to your dryness.',
   none: 'This is the step that keeps your skin looking as it does now.',
-};
-
-const WHY_BY_SKIN_TYPE: TextBySkinType = {
-  oily: 'Your oily skin needs it as much as any.',
-  dry: 'Your dry skin gets extra moisture from it too.',
-  combination: 'On your combination skin, oily and dry areas need it equally.',
-  normal: 'Even your normal skin needs it daily.',
-  sensitive: 'Your sensitive skin is easier to keep calm when it’s covered.',
 };
 
 const WHAT_BY_SKIN_TYPE: TextBySkinType = {
   oily: 'A broad-spectrum sunscreen, SPF 30 or higher, light enough for oily skin.',
-  dry: 'A broad-spectrum sunscreen, SPF 30 or higher, that won’t dry you out.',
-  combination: 'A broad-spectrum sunscreen, SPF 30 or higher, that won’t sit heavily on your nose.',
+  dry: 'A broad-spectrum sunscreen, SPF 30 or higher, with no drying alcohol.',
+  combination: 'A broad-spectrum sunscreen, SPF 30 or higher, for oily and dry areas alike.',
   normal: 'A broad-spectrum face sunscreen, SPF 30 or higher.',
   sensitive: 'A fragrance-free, broad-spectrum sunscreen, SPF 30 or higher.',
 };
 
 const EXPECTATION_BY_CONCERN: TextByConcern = {
-  acne: 'Marks from old spots may fade sooner over 2 to 3 months.',
+  acne: 'Over a few months, marks from old spots may fade sooner.',
   redness: 'You may notice fewer flare-ups within a few weeks.',
   darkSpots: 'Shallow marks can take 6 to 12 months to fade, so keep going.',
   wrinkles: 'The reward comes over years, in the lines you don’t get.',
-  texture: 'Over months, that helps smoother skin stay smooth.',
+  texture: 'Over months, that helps keep the surface smooth.',
   oiliness: 'Any sheen should settle within about 10 minutes.',
   dullness: 'Your tone may look more even in 2 to 3 months.',
-  dryness: 'Within weeks, you may see less flaking after days outside.',
+  dryness: 'You may notice less tightness after a day outside.',
   none: 'You won’t see a change, and that’s the point.',
 };
 
@@ -80,13 +73,13 @@ const MISTAKE_BY_CONCERN: TextByConcern = {
   oiliness: 'Using less to cut the shine. A thin layer gives far less than the SPF on the label.',
   dullness: 'Chasing a tan to look fresher. It fades and leaves skin duller.',
   dryness: 'Counting on a dab of SPF moisturiser. It only works at the full amount.',
-  none: 'Using too little. Most people apply about half of what they need.',
+  none: 'Using too little. It should feel like slightly too much.',
 };
 
 const FACIAL_HAIR_TIPS: TextByFacialHair = {
   unknown: 'Freshly shaved skin needs it most, and stubble is no cover.',
   cleanShaven: 'Freshly shaved skin needs it most, so cover your jaw and upper lip.',
-  stubble: 'It gives no real shade. Rub in circles until nothing is caught in the hair.',
+  stubble: 'It gives no real shade. Work the sunscreen in until nothing is caught in the hair.',
   beard: 'Cover the bare skin first, then work the rest into the edges and any thin patches.',
 };
 
@@ -97,9 +90,12 @@ function getToneGroup(monkTone: number): ToneGroup {
 
 function getToneTip(answers: SkinAnswers): string | null {
   if (!isMarkProne(answers)) return null;
-  return answers.concerns.includes('darkSpots')
-    ? 'Visible light deepens marks too, and a tint with iron oxides blocks it. If no shade matches you, go clear.'
-    : 'Plain mineral sunscreens can look chalky on you. Choose one that dries clear.';
+  if (!answers.concerns.includes('darkSpots')) {
+    return 'Untinted mineral sunscreens can look chalky on you. Choose one that dries clear.';
+  }
+  return answers.monkTone <= MAX_UNIVERSAL_TINT_TONE
+    ? 'Visible light deepens marks too, and a tint with iron oxides helps block it. If none suits your skin, go clear.'
+    : 'Clear formulas won’t look ashy on you. A tint with iron oxides guards marks better, if you can find your shade.';
 }
 
 export function explainSunscreen(context: StepContext): Explanation {
@@ -107,10 +103,10 @@ export function explainSunscreen(context: StepContext): Explanation {
   const { skinType, monkTone } = answers;
   return {
     instruction: 'Finish with sunscreen.',
-    why: `At tone ${monkTone}, ${WHY_BY_TONE[getToneGroup(monkTone)]}. ${WHY_BY_CONCERN[leadingConcern]} ${WHY_BY_SKIN_TYPE[skinType]}`,
-    what: `${WHAT_BY_SKIN_TYPE[skinType]} Its UV filters cut the rays that burn and age skin, from the first use. ${EXPECTATION_BY_CONCERN[leadingConcern]}`,
+    why: `At tone ${monkTone}, your ${skinType} skin ${WHY_BY_TONE[getToneGroup(monkTone)]}. ${WHY_BY_CONCERN[leadingConcern]}`,
+    what: `${WHAT_BY_SKIN_TYPE[skinType]} From day one, it filters both the rays that burn and the rays that age. ${EXPECTATION_BY_CONCERN[leadingConcern]}`,
     how: formatHow([
-      ['Amount', 'Two finger lengths for face and neck.'],
+      ['Amount', 'Two full finger lengths, for your face and neck.'],
       ['Technique', TECHNIQUE_BY_SKIN_TYPE[skinType]],
       ['Time', `About ${DURATION_SECONDS} seconds, 15 minutes before you go out.`],
       [

@@ -3,123 +3,114 @@ import { formatList } from '../../text/phrases';
 import { ACTIVES, canIrritate, isStrongActive, type ActiveId } from '../actives';
 import { getRankedConcerns } from '../concerns';
 import { formatFrequency, PERIOD_NOUNS } from '../frequency';
+import { PERIOD_LABELS, type Period } from '../routine';
+import { findStep, getStepTitle } from '../routineDiff';
 import { isMarkProne } from '../skinTraits';
 import { ACTIVE_TEXTS } from './activeTexts';
-import { CONCERN_NOUNS, summarizeAnswers } from './answerSummary';
 import {
   formatHow,
   getFacialHairRow,
   type Explanation,
+  type HowRow,
   type StepContext,
-  type TextByFacialHair,
-  type TextBySkinType,
 } from './explanation';
+import {
+  CONCERN_NOUNS,
+  EXPECTATION_BY_SKIN_TYPE,
+  IRRITATING_FACIAL_HAIR_TIPS,
+  MILD_FACIAL_HAIR_TIPS,
+  NEXT_STEP_BY_SKIN_TYPE,
+  RESULTS,
+  TECHNIQUE_BY_CONCERN,
+  WHY_BY_SKIN_TYPE,
+  type ActiveGroup,
+} from './treatmentTexts';
 
-const MAX_SECONDARY_CONCERN_COUNT = 2;
+const MAX_NAMED_CONCERN_COUNT = 3;
 
-/** Groups the actives that share advice: whether they can irritate, or only hydrate. */
-type ActiveGroup = 'irritating' | 'mild' | 'hydrating';
+const OTHER_PERIODS: Record<Period, Period> = { AM: 'PM', PM: 'AM' };
 
-const DURATION_SECONDS: Record<ActiveGroup, number> = { irritating: 60, mild: 60, hydrating: 20 };
-
-const TIMES: Record<ActiveGroup, string> = {
-  irritating: 'Leave it for a minute before you moisturise.',
-  mild: 'Give it a minute to dry before you moisturise.',
-  hydrating: 'About 20 seconds, then straight on to moisturiser.',
+const TIMINGS: Record<ActiveGroup, { durationSeconds: number; text: string }> = {
+  irritating: { durationSeconds: 60, text: 'Leave it for a minute' },
+  mild: { durationSeconds: 45, text: 'Give it about 45 seconds to dry' },
+  hydrating: { durationSeconds: 20, text: 'Take about 20 seconds' },
 };
 
-/** The visible change for each concern, completed by a range of weeks. */
-const RESULTS: Record<Concern, string> = {
-  acne: 'You may see fewer new spots',
-  redness: 'Redness may look calmer',
-  darkSpots: 'Marks may start to fade',
-  wrinkles: 'Lines may look softer',
-  texture: 'Your skin may feel smoother',
-  oiliness: 'You may notice less shine',
-  dullness: 'You may look brighter',
-  dryness: 'Your skin may feel more comfortable',
-};
-
-const SKIN_TYPE_NOTES: Record<ActiveGroup, TextBySkinType> = {
-  irritating: {
-    oily: 'Oily skin usually adjusts quickly.',
-    dry: 'Dry skin may flake while it adjusts.',
-    combination: 'Your cheeks may take longest to adjust.',
-    normal: 'A little early dryness is common.',
-    sensitive: 'Test it on your inner arm for a week first.',
-  },
-  mild: {
-    oily: 'It adds no grease.',
-    dry: 'It won’t add to dryness.',
-    combination: 'It suits both oily and dry areas.',
-    normal: 'Most skin takes to it straight away.',
-    sensitive: 'Test it on your inner arm for a week first.',
-  },
-  hydrating: {
-    oily: 'It adds water, not grease.',
-    dry: 'Dry skin tends to notice it most.',
-    combination: 'Your cheeks will notice it most.',
-    normal: 'You’ll notice it most in cold weather.',
-    sensitive: 'It rarely bothers sensitive skin.',
-  },
-};
-
-const FACIAL_HAIR_TIPS: Record<'irritating' | 'other', TextByFacialHair> = {
-  irritating: {
-    unknown: 'Keep it off freshly shaved skin, where it stings.',
-    cleanShaven:
-      'Keep it off skin you’ve just shaved. If you can, shave at the other end of the day.',
-    stubble: 'Work it between the hairs, and skip any line you’ve just shaved.',
-    beard:
-      'Treat the bare skin first. Under the beard, part the hair and dab only where you need it.',
-  },
-  other: {
-    unknown: 'If you shave, do that first. This can go on straight after.',
-    cleanShaven: 'Shave first and rinse with cool water. This can go on straight after.',
-    stubble: 'Press it in with your fingertips so that it gets past the hair.',
-    beard: 'Cover the bare skin first, then work what’s left in at the roots.',
-  },
-};
+interface TreatmentContext extends StepContext {
+  activeId: ActiveId;
+  /** The active of the other period's treatment. */
+  otherActiveId: ActiveId | null;
+  group: ActiveGroup;
+  /** The selected concerns that the active helps with, in priority order. */
+  targets: Concern[];
+}
 
 function getActiveGroup(activeId: ActiveId): ActiveGroup {
   if (activeId === 'hyaluronicAcid') return 'hydrating';
   return canIrritate(activeId) ? 'irritating' : 'mild';
 }
 
-/** Explains an active that the weekly plan added, or that a profile without concerns starts with. */
-function explainUnmatchedActive(activeId: ActiveId): string {
-  return activeId === 'hyaluronicAcid'
-    ? 'A hydrating serum keeps it comfortable, with next to no risk of irritation.'
-    : `Your recent check-ins or scans showed a change, so your weekly plan added ${ACTIVES[activeId].name} to help.`;
+/** Explains an active that matches no selected concern, such as one that a weekly plan added. */
+function explainUntargetedActive({ activeId, group, leadingConcern }: TreatmentContext): string {
+  const opening =
+    leadingConcern === 'none'
+      ? 'You named no concerns'
+      : `You asked for help with ${CONCERN_NOUNS[leadingConcern]}`;
+  if (group !== 'hydrating') {
+    return `${opening}, but your skin has changed since, so your weekly plan added ${ACTIVES[activeId].name}.`;
+  }
+  return leadingConcern === 'none'
+    ? `${opening}, so this step is simply for hydration.`
+    : `${opening}, and comfort comes first, so your weekly plan added this hydrating step.`;
 }
 
-function explainWhy(context: StepContext, activeId: ActiveId, targets: Concern[]): string {
-  const { answers, leadingConcern } = context;
-  const summary = summarizeAnswers(answers.skinType, leadingConcern);
-  const [target, ...otherTargets] = targets;
-  if (!target) return `${summary} ${explainUnmatchedActive(activeId)}`;
+function explainChoice(context: TreatmentContext): string {
+  const { activeId, otherActiveId, leadingConcern, period, targets } = context;
+  const [target] = targets;
+  if (!target || leadingConcern === 'none') return explainUntargetedActive(context);
 
-  const otherNouns = otherTargets
-    .slice(0, MAX_SECONDARY_CONCERN_COUNT)
-    .map((concern) => CONCERN_NOUNS[concern]);
-  return [
-    summary,
-    target !== leadingConcern && `You also mentioned ${CONCERN_NOUNS[target]}.`,
-    ACTIVE_TEXTS[activeId].benefits[target],
-    otherNouns.length > 0 && `It may help with your ${formatList(otherNouns)} too.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+  const nouns = formatList(
+    targets.slice(0, MAX_NAMED_CONCERN_COUNT).map((concern) => CONCERN_NOUNS[concern]),
+  );
+  const opening =
+    target === leadingConcern
+      ? `You asked for help with ${nouns}.`
+      : `As well as ${CONCERN_NOUNS[leadingConcern]}, you asked for help with ${nouns}.`;
+  const benefit =
+    period === 'PM' && otherActiveId === activeId
+      ? 'A second layer of your morning serum keeps it working overnight, with nothing extra to buy.'
+      : ACTIVE_TEXTS[activeId].benefits[target];
+  return `${opening} ${benefit}`;
 }
 
-function explainWhat(answers: SkinAnswers, activeId: ActiveId, target?: Concern): string {
+/** Says what treats `concern` when this step does not. */
+function explainOtherTreatment(
+  { otherActiveId, period }: TreatmentContext,
+  concern: Concern,
+): string {
+  const noun = CONCERN_NOUNS[concern];
+  return otherActiveId && ACTIVES[otherActiveId].helpsWith.includes(concern)
+    ? `Your ${PERIOD_LABELS[OTHER_PERIODS[period]].toLowerCase()} treatment works on the ${noun}.`
+    : `This step isn’t aimed at ${noun}.`;
+}
+
+function explainWhat(context: TreatmentContext): string {
+  const { answers, activeId, group, leadingConcern, targets } = context;
+  const [target] = targets;
   const [minWeeks, maxWeeks] = ACTIVES[activeId].resultWeeks;
-  const result = target ? RESULTS[target] : 'You may notice a difference';
-  const skinTypeNote = SKIN_TYPE_NOTES[getActiveGroup(activeId)][answers.skinType];
-  return `${ACTIVE_TEXTS[activeId].description} ${result} in ${minWeeks} to ${maxWeeks} weeks. ${skinTypeNote}`;
+  const result = target ? RESULTS[target] : 'Results may show';
+  const sentences = [
+    ACTIVE_TEXTS[activeId].description,
+    `${result} in ${minWeeks} to ${maxWeeks} weeks.`,
+    EXPECTATION_BY_SKIN_TYPE[group][answers.skinType],
+  ];
+  if (leadingConcern !== 'none' && target !== leadingConcern) {
+    sentences.push(explainOtherTreatment(context, leadingConcern));
+  }
+  return sentences.join(' ');
 }
 
-function explainFrequency({ period, step }: StepContext, activeId: ActiveId): string {
+function explainFrequency({ activeId, period, step }: TreatmentContext): string {
   const frequency = formatFrequency(step.daysPerWeek, period);
   if (step.daysPerWeek === 7) return `${frequency}.`;
   if (step.daysPerWeek >= ACTIVES[activeId].maximumDaysPerWeek) {
@@ -130,32 +121,47 @@ function explainFrequency({ period, step }: StepContext, activeId: ActiveId): st
 
 function getToneTip(answers: SkinAnswers, activeId: ActiveId): string | null {
   if (!isMarkProne(answers) || !isStrongActive(activeId)) return null;
-  return 'Irritation can leave dark marks and may not look red. Take a few days off if your skin feels sore.';
+  return 'Irritation may not look red on you, and can leave dark marks. If your skin feels sore, pause for a few days.';
 }
 
-export function explainTreatment(context: StepContext): Explanation {
-  const { answers, step } = context;
-  const activeId = step.activeIngredientId ?? 'hyaluronicAcid';
-  const text = ACTIVE_TEXTS[activeId];
+function getShavingRow({ answers, activeId, group, period, step }: TreatmentContext): HowRow {
+  const tips = group === 'irritating' ? IRRITATING_FACIAL_HAIR_TIPS : MILD_FACIAL_HAIR_TIPS;
+  const [label, text] = getFacialHairRow(answers, tips[period]);
+  const mentionsBumps = ACTIVE_TEXTS[activeId].helpsRazorBumps && answers.facialHair !== 'beard';
+  return [
+    label,
+    mentionsBumps ? `${text} ${getStepTitle(step)} may also help with razor bumps.` : text,
+  ];
+}
+
+export function explainTreatment(stepContext: StepContext): Explanation {
+  const { answers, leadingConcern, plans, period, step } = stepContext;
+  const activeId = step.activeIngredientId;
+  if (!activeId) throw new Error('A treatment step requires an activeIngredientId.');
+
   const group = getActiveGroup(activeId);
   const targets = getRankedConcerns(answers).filter((concern) =>
     ACTIVES[activeId].helpsWith.includes(concern),
   );
+  const otherActiveId =
+    findStep(plans[OTHER_PERIODS[period]], 'treatment')?.activeIngredientId ?? null;
+  const context = { ...stepContext, activeId, otherActiveId, group, targets };
+  const text = ACTIVE_TEXTS[activeId];
   return {
     instruction: text.instruction,
-    why: explainWhy(context, activeId, targets),
-    what: explainWhat(answers, activeId, targets[0]),
+    why: `${explainChoice(context)} ${WHY_BY_SKIN_TYPE[group][answers.skinType]}`,
+    what: explainWhat(context),
     how: formatHow([
       ['Amount', text.amountText],
-      ['Technique', text.technique],
-      ['Time', TIMES[group]],
-      ['How often', explainFrequency(context, activeId)],
+      ['Technique', `${text.technique} ${TECHNIQUE_BY_CONCERN[leadingConcern]}`],
+      ['Time', `${TIMINGS[group].text}, then ${NEXT_STEP_BY_SKIN_TYPE[answers.skinType]}.`],
+      ['How often', explainFrequency(context)],
       ['Avoid', text.mistake],
       ['Caution', text.caution],
       ['Your tone', getToneTip(answers, activeId)],
-      getFacialHairRow(answers, FACIAL_HAIR_TIPS[group === 'irritating' ? 'irritating' : 'other']),
+      getShavingRow(context),
     ]),
     amount: text.amount,
-    durationSeconds: DURATION_SECONDS[group],
+    durationSeconds: TIMINGS[group].durationSeconds,
   };
 }
