@@ -1,0 +1,70 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { embedText } from '../../functions/src/coach/classifier/encoder';
+import {
+  computeDotProduct,
+  computeSoftmax,
+} from '../../functions/src/coach/classifier/linearModel';
+import { TOPIC_IDS } from '../../functions/src/coach/knowledge/topic';
+import { hashTrainingExamples, listTrainingExamples } from './trainingSet';
+
+interface Sample {
+  topicIndex: number;
+  embedding: number[];
+}
+
+const OUTPUT_PATH = path.join(__dirname, '../../functions/src/coach/classifier/topicWeights.json');
+const EMBEDDING_SIZE = 512;
+const EPOCH_COUNT = 150;
+const LEARNING_RATE = 40;
+const WEIGHT_DECAY = 0.0001;
+const MAX_INT8 = 127;
+
+function addScaled(target: Float64Array, source: ArrayLike<number>, factor: number): void {
+  for (let index = 0; index < target.length; index += 1) {
+    target[index] = (target[index] ?? 0) + factor * (source[index] ?? 0);
+  }
+}
+
+/** Fits a multinomial logistic regression by full-batch gradient descent. One row is one topic. */
+function fitWeights(samples: readonly Sample[]): Float64Array[] {
+  const rows = TOPIC_IDS.map(() => new Float64Array(EMBEDDING_SIZE));
+  for (let epoch = 0; epoch < EPOCH_COUNT; epoch += 1) {
+    const predictions = samples.map((sample) => ({
+      ...sample,
+      probabilities: computeSoftmax(rows.map((row) => computeDotProduct(row, sample.embedding))),
+    }));
+    rows.forEach((row, rowIndex) => {
+      addScaled(row, row, -LEARNING_RATE * WEIGHT_DECAY);
+      for (const { topicIndex, embedding, probabilities } of predictions) {
+        const error = Number(topicIndex === rowIndex) - (probabilities[rowIndex] ?? 0);
+        addScaled(row, embedding, (LEARNING_RATE * error) / samples.length);
+      }
+    });
+  }
+  return rows;
+}
+
+function encodeRow(row: Float64Array, scale: number): string {
+  const integers = Int8Array.from(row, (weight) => Math.round(weight / scale));
+  return Buffer.from(integers.buffer).toString('base64');
+}
+
+async function trainTopicWeights(): Promise<void> {
+  const examples = listTrainingExamples();
+  const samples: Sample[] = [];
+  for (const { topicId, text } of examples) {
+    samples.push({ topicIndex: TOPIC_IDS.indexOf(topicId), embedding: await embedText(text) });
+  }
+  const rows = fitWeights(samples);
+  const scale = Math.max(...rows.map((row) => Math.max(...row.map(Math.abs)))) / MAX_INT8;
+  const weights = Object.fromEntries(
+    rows.map((row, index) => [TOPIC_IDS[index], encodeRow(row, scale)]),
+  );
+  const table = { examplesHash: hashTrainingExamples(examples), scale, weights };
+  await writeFile(OUTPUT_PATH, `${JSON.stringify(table, null, 2)}\n`);
+  console.log(`Wrote ${OUTPUT_PATH} from ${examples.length} examples.`);
+}
+
+void trainTopicWeights();

@@ -1,0 +1,124 @@
+import { needsGentleCare } from '@domain/profile/profile';
+import { ACTIVES, isStrongActive, type ActiveId } from '@domain/routine/actives';
+import { compilePhrases } from '@domain/safety/phrasePattern';
+
+import { getMentionedName } from '../classifier/activeMentions';
+import {
+  describeActiveFrequency,
+  describeActivePeriod,
+  describeActiveResults,
+  formatResultWeeks,
+} from '../knowledge/activeFacts';
+import type { GeneralTopicId, Topic } from '../knowledge/topic';
+import { TOPICS } from '../knowledge/topics';
+import { getStrongActiveWarning, removeStrongActiveAdvice } from './gentleCare';
+import { getActiveNote, getProfileNote } from './profileNote';
+import type { CoachRequest, Question } from './question';
+import { fitReply, splitSentences } from './replyText';
+import { listRoutineActives } from './routineFacts';
+
+/** The actives whose own facts answer a question on each topic. The first is the default. */
+const TOPIC_ACTIVES: Partial<Record<GeneralTopicId, readonly ActiveId[]>> = {
+  azelaic_acid: ['azelaicAcid'],
+  benzoyl_peroxide: ['benzoylPeroxide'],
+  exfoliation: ['glycolicAcid', 'lacticAcid', 'polyhydroxyAcid'],
+  hydrating_ingredients: ['hyaluronicAcid', 'peptides'],
+  niacinamide: ['niacinamide'],
+  retinoids: ['retinol', 'adapalene'],
+  salicylic_acid: ['salicylicAcid'],
+  vitamin_c: ['vitaminC'],
+};
+
+const ASKS_FOR_RESULTS = compilePhrases('how (long|soon)(?! ~ (leave|wait)), results?, working');
+
+/** Returns the active that the question is about, or undefined when `topicId` concerns none. */
+function findSubjectActive(topicId: GeneralTopicId, question: Question): ActiveId | undefined {
+  if (topicId === 'results_timeline') return question.activeIds[0];
+  const { profileNote } = TOPICS[topicId];
+  return (
+    question.activeIds.find((activeId) => TOPIC_ACTIVES[topicId]?.includes(activeId)) ??
+    ('activeId' in profileNote ? profileNote.activeId : undefined)
+  );
+}
+
+function findActiveFact(
+  topicId: GeneralTopicId,
+  question: Question,
+  activeId: ActiveId,
+): string | null {
+  const name = getMentionedName(activeId, question.text);
+  if (topicId === 'results_timeline' || ASKS_FOR_RESULTS.test(question.text)) {
+    return describeActiveResults(activeId, name);
+  }
+  if (question.type === 'when') return describeActivePeriod(activeId, name);
+  if (question.type === 'howOften') return describeActiveFrequency(activeId, name);
+  return null;
+}
+
+function findDetail(topic: Topic, text: string): string | undefined {
+  return topic.details.find(([phrases]) => compilePhrases(phrases).test(text))?.[1];
+}
+
+/** Returns the sentences that answer the question, then the advice that supports them. */
+function selectAdvice(
+  topicId: GeneralTopicId,
+  question: Question,
+): [opening: string, body: string] {
+  const topic = TOPICS[topicId];
+  const activeId = findSubjectActive(topicId, question);
+  const opening =
+    (activeId && findActiveFact(topicId, question, activeId)) ??
+    findDetail(topic, question.text) ??
+    (question.type && topic[question.type]);
+  return opening ? [opening, topic.summary] : [topic.summary, topic.how];
+}
+
+function getRoutineTimeline({ routines }: CoachRequest): string {
+  const timelines = listRoutineActives(routines).map(
+    (activeId) => `${formatResultWeeks(activeId)} for ${ACTIVES[activeId].name}`,
+  );
+  return timelines.length > 0 ? `In your routine, allow ${timelines.join(', and ')}.` : '';
+}
+
+function selectProfileNote(
+  request: CoachRequest,
+  topicId: GeneralTopicId,
+  activeId?: ActiveId,
+): string {
+  if (activeId) return getActiveNote(request.routines, activeId);
+  if (topicId === 'results_timeline') return getRoutineTimeline(request);
+  return getProfileNote(request, TOPICS[topicId].profileNote);
+}
+
+/** Composes the reply on `topicId`. A `checkAdvice` that is not empty replaces the profile note. */
+export function answerTopic(
+  request: CoachRequest,
+  topicId: GeneralTopicId,
+  question: Question,
+  checkAdvice: string,
+): string {
+  const [opening, body] = selectAdvice(topicId, question);
+  const activeId = findSubjectActive(topicId, question);
+  const closing = checkAdvice || selectProfileNote(request, topicId, activeId);
+  if (!needsGentleCare(request.profile)) return fitReply(opening, body, closing);
+
+  if (activeId && isStrongActive(activeId)) {
+    const warning = getStrongActiveWarning(request.profile, [
+      getMentionedName(activeId, question.text),
+    ]);
+    return fitReply(
+      warning,
+      `If your doctor has advised it: ${splitSentences(opening)[0]}`,
+      closing,
+    );
+  }
+
+  const { gentleAdvice = '' } = TOPICS[topicId];
+  const gentleOpening = removeStrongActiveAdvice(opening);
+  const gentleBody = removeStrongActiveAdvice(body);
+  if (gentleOpening === opening && gentleBody === body) return fitReply(opening, body, closing);
+  const isAnswerKept =
+    gentleOpening !== '' && opening.startsWith(splitSentences(gentleOpening)[0] ?? '');
+  const parts = isAnswerKept ? [gentleOpening, gentleAdvice] : [gentleAdvice, gentleOpening];
+  return fitReply(parts.join(' ').trim(), gentleBody, closing);
+}

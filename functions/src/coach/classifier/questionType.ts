@@ -1,0 +1,41 @@
+import { compilePhrases, type PhraseList } from '@domain/safety/phrasePattern';
+
+import type { QuestionType } from '../knowledge/topic';
+
+/** In priority order, because "how often" contains "how" and "what causes" contains "what". */
+const TYPE_PHRASES: readonly (readonly [QuestionType, PhraseList])[] = [
+  [
+    'howOften',
+    `how (often|frequently|regularly), how many (times|days|nights), times (a|per) (day|week),
+    (can|should|ok|okay|bad|fine|safe) ~ (\\w+ ){0,4}(every ?day|every night|daily|nightly|twice a day)`,
+  ],
+  [
+    'when',
+    `^when, when (is|does) (the|it), (and|so|but) when, when (do|should|can|will|to),
+    what (time|age), best time, how (long|soon), (morning|am|day) or (at )?(night|pm|evening),
+    (night|pm|evening) or (in the )?(morning|am|day), before or after, (go|use|put|apply)* ~ in the morning`,
+  ],
+  [
+    'why',
+    `why, how come, what ~ (causes?|causing), whats (causing|the point|the deal), reason,
+    what (does|do) ~ do(?! (for|about|i)), how (does|do) ~ work, benefits?, (do i|should i) ~ (need|bother)`,
+  ],
+  [
+    'which',
+    `which, recommend*, suggest*, best(?! way), what (kind|type|sort|strength|percent*|products?|ingredients?),
+    (what|whats) ~ (buy|get(?! rid)|look for|good|suits?), what (should|can|do) i use, any good \\w+, recs?`,
+  ],
+  [
+    'how',
+    'how, best way, tips?, advice, help, fix, get rid, what (do|can|should) i do, any way, what now, what do',
+  ],
+];
+
+const TYPE_PATTERNS = TYPE_PHRASES.map(
+  ([type, phrases]) => [type, compilePhrases(phrases)] as const,
+);
+
+/** Returns the type of question that the normalised `text` asks, or null when none is evident. */
+export function findQuestionType(text: string): QuestionType | null {
+  return TYPE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
+}

@@ -1,0 +1,181 @@
+import { ACNE_WORDS, ACTIVE_WORDS, PRODUCT_WORDS, SHAVING_WORDS, type CueTable } from './cues';
+
+export const CONCERN_CUES = {
+  acne_treatment: {
+    strong: `(rid of|clear*|treat*|stop|fix|cure|prevent|fight|help*|for|caus*|giv*|getting) ~ (acne|pimples?|breakouts|whiteheads),
+      (hormonal|adult|fungal|chin|jaw*|forehead) (acne|pimples|spots|breakouts), maskne, spot treatments?, keep breaking out`,
+    weak: `${ACNE_WORDS}, pillow*, clear skin`,
+  },
+  acne_scars: {
+    decisive: 'scars?, scarr*, pock ?mark*, pitted, ice ?pick, box ?car, craters?, indent*',
+    strong:
+      'dents?, pits, holes, divots?, micro ?needl*, derma ?(roll|pen|stamp)*, laser, subcision',
+  },
+  blackheads_pores: {
+    decisive: 'blackheads, (sebaceous )?filaments, (pore|nose) (strips?|vacuum), strawberry nose',
+    pairs: [
+      ['nose', '(black|dark|little|tiny|grey|gray) (dots|specks|spots|things|plugs), gunk, dots'],
+    ],
+    strong: '(?<!(clog|block|clogs|blocks|clogging) (my |your |the )?)pores?, congest*, comedones?',
+  },
+  body_acne: {
+    decisive: `bacne, backne, buttne, (back|chest|body|shoulder|butt|bum) (acne|pimples|spots|breakouts),
+      (acne|pimples?|spots|breakouts|breaking out|break out) ~ (my|the) (upper |lower )?(back(?! of)|chest|shoulders?|butt|bum|arse|ass|body)`,
+    pairs: [[ACNE_WORDS, '(my|upper|lower) (back|chest|shoulders|butt|bum), shoulders, buttocks']],
+  },
+  pimple_popping: {
+    decisive: `pop(s|ped|ping)?(?! up), squeez*, (pimple|acne|spot|hydrocolloid|star) (patch*|stickers?), hydrocolloid,
+      pick(ing)? (at|my (face|skin|spots|pimples)), (stop|keep) picking, lance, burst it`,
+    strong: '(a|one|this|big|huge|massive|giant|small|blind) (\\w+ )?(pimple|whiteheads)',
+  },
+  purging: {
+    decisive: 'purg*, worse before',
+    pairs: [
+      [
+        `since (\\w+ )?(start*|using|began), started, (weeks?|month|days) (in|into|on), new routine, after starting`,
+        'worse, more (acne|pimples|spots|breakouts), (breaking|broke|broken) out (more|worse|like|even), breakouts',
+      ],
+    ],
+    weak: 'worse',
+  },
+  prescription_treatment: {
+    decisive: `(ro)?accutane, isotretinoin, antibiotics?, doxy*, minocycline, lymecycline, clindamycin, spironolactone,
+      (see|seeing|visit*|go to|going to|need|book*) (a |the |my )?(dermatologist|doctor|gp), hydrocortisone, steroid creams?`,
+    strong: 'dermatologist, prescri*, cortisone, epiduo, duac',
+    weak: 'doctor, gp, medications?, pills, tablets, appointment',
+  },
+  dark_spots: {
+    decisive: `(hyper ?)?pigment*, melasma, pih, discolou?r*, (dark|brown|sun|age|liver) (spots?|marks?|patch*), sunspots?,
+      (acne|pimple|red|spot) marks?, uneven (skin )?(tone|colou?r), even (out )?(my )?(skin ?)?tone, hydroquinone`,
+    pairs: [['marks?', 'left, leaves?, fade, fading, behind, after']],
+    strong: 'marks, fade, fading, lighten*, tranexamic, arbutin, kojic, freckles, darker than',
+  },
+  dryness: {
+    strong: `(?<!(air|pat|to|me|it|or|blow|towel) )dry(?! (shav*|shampoo|face or|down|first)), dryness, dried out, drier, dries, tight(ness)?, ashy, parched,
+      cracked, cracking, seasons?, seasonal, humidifier, desert`,
+    weak: 'flak*, peel(s|ing), winter, cold (weather|air), wind, dehydrated, hands, elbows',
+  },
+  dullness: {
+    decisive: 'dull(?! (razor|blade))(ness)?, lifeless, sallow, washed out, lacklust*',
+    strong: `glow*, radian*, bright(en*|er), (looks?|looking) (so |really |always )?(tired|grey|gray|dead|exhausted|knackered|healthier|fresher|drained),
+      tired looking, zombie`,
+  },
+  oiliness: {
+    decisive:
+      'blotting, oil (absorbing|control|slick|production), sebum, (less|reduce|control|stop) (the |my )?(oil*|shin*|greas*)',
+    strong: `oilier, oiliness, (so|really|too|super|very|gets?|getting|looks?|always|is) (oily|greasy|shiny), shin(e|es|y),
+      greas(e|y|eball), mattif*`,
+    weak: 'oily, matte, t ?zone, oil',
+  },
+  redness: {
+    decisive: 'rosacea, (broken )?capillaries, (spider|thread) veins',
+    strong: `redness, flush*, blush*, ruddy, (face|cheeks?|nose|skin) ~ red, red (face|cheeks|nose), tomato, blotchy`,
+    weak: 'red, pink',
+  },
+  texture: {
+    decisive: 'keratosis, kp, chicken skin, milia, closed comedones, skin tags?',
+    pairs: [['bump*, rough', 'arms?, thighs?, triceps']],
+    strong: `(?<!(the|its) )textured?, bumpy, rough(ness)?(?! (on|for)), sandpaper, smooth(er|en)?, uneven skin(?! tone),
+      (tiny|little|small) (\\w+ ){0,2}bumps, orange peel`,
+    weak: 'bumps, texture',
+  },
+  wrinkles: {
+    decisive:
+      '(fine|forehead|frown|smile|laugh|expression) lines, anti ?(ageing|aging|age|wrinkle), botox',
+    strong:
+      'wrinkl*, age?ing, creases?, (look*|stay*) (older|younger|old|young), lines, sag*, crows? feet, jowls?, elevens',
+    weak: 'collagen, older',
+  },
+  eye_area: {
+    decisive: `(dark )?circles, eye ?bags, under ?eyes?, eye (creams?|serums?|area|gel), puffy eyes, (panda|raccoon) eyes,
+      (bags|rings|shadows|dark*|hollows?|puff*) ~ (my |the )?eyes, eyes ~ (puffy|tired|sunken|baggy)`,
+    strong: 'bags, puffy, puffiness, crows? feet, (around|under|below|beneath) (my|the) eyes',
+    weak: 'eyes?',
+  },
+  lips: {
+    decisive: 'lips, lip ?(balm|salve|care|scrub), chap ?stick, cold sores?, carmex',
+    strong: 'chapped, (?<!upper )lip, corners of my mouth',
+  },
+  flaking_conditions: {
+    decisive:
+      'eczema, psoriasis, seborr*, seb dermatologist, sebderm, dermatitis, dandruff, ketoconazole, nizoral',
+    pairs: [
+      [
+        'flak*, scal(y|es|ing), crusty',
+        'eye ?brows?, brows?, scalp, (sides?|around|beside|corners?|creases?) (of )?(my |the )?nose, ears, greasy',
+      ],
+    ],
+    strong: 'scaly',
+    weak: 'flak*, itch*, patches',
+  },
+  irritation: {
+    decisive: '(skin|moisture|damaged|my) barrier, patch test*',
+    pairs: [
+      [PRODUCT_WORDS, 'sting*, stung, (?<!(razor|sun|get|not) )burn(s|ing), on fire, tingl*'],
+    ],
+    strong:
+      'irritat*, sting*, stung, burning, tingl*, react(s|ed|ion|ive), raw, everything burns, rash*',
+    weak: 'sensitive, itch*, sore, burns, allerg*',
+  },
+  shaving_technique: {
+    decisive: `(safety|electric|straight|cartridge|disposable) (razor|shaver)s?, shaving (cream|foam|gel|soap|oil|brush), the grain,
+      (closer?|better|good|proper|clean|smooth) shave, how ~ to shave, aftershave`,
+    pairs: [
+      [
+        SHAVING_WORDS,
+        'thicker, coarser, how often, shower, nick*, cut(ting)? myself, direction, (change|replace|swap)',
+      ],
+    ],
+    strong: 'shav(e|es|ing|er), razors?(?! (burn|bump|rash)), blades?',
+  },
+  razor_bumps: {
+    decisive:
+      '(razor|shav*|barber) bumps?, in ?grown*, ingrowing, pseudo ?folliculitis, pfb, hairs? ~ (curl*|grow*) (back )?(in|into|under), trapped hairs?',
+    pairs: [
+      [`${SHAVING_WORDS}, haircut, fade, barber`, 'bumps?, pimples, spots, whiteheads, lumps'],
+    ],
+    weak: 'neck',
+  },
+  razor_burn: {
+    decisive: '(razor|shav*) ?(burn|rash|irritation)',
+    pairs: [
+      [
+        'shav*, razor',
+        'burn(s|ing)?, sting*, irritat*, red(ness)?, raw, on fire, sore, rash, itch*',
+      ],
+    ],
+  },
+  beard_care: {
+    decisive:
+      'beardruff, beard (oil|balm|wash|itch|dandruff|dye|growth|shampoo), (under|beneath) (my|the) (beard|mo?ustache)',
+    pairs: [
+      [
+        'beard, facial hair, mo?ustache, stubble',
+        'wash*, itch*, flak*, dandruff, patchy, soft*, grow*, dry, look after, care, moisturis*',
+      ],
+    ],
+    strong: 'beards?, facial hair, mo?ustache, goatee, stubble, tache',
+  },
+  bald_scalp: {
+    decisive: 'bald*, (shav*|buzz*) (my |the )?(head|dome|scalp), head shav*, buzz ?cut, dome',
+    strong: 'scalp, thinning, top of my head, receding, hair loss',
+  },
+  sunburn: {
+    decisive: `sun ?burn(t|ed)?, (got|get|im|am|gotten) (\\w+ )?(burnt|burned|fried|roasted|cooked), after ?sun, lobster,
+      (too much|caught the) sun`,
+    pairs: [['burnt, burned, peeling, fried', 'beach, sun, holiday, vacation']],
+  },
+  results_timeline: {
+    decisive: `how (long|soon|many (weeks|months|days)|quick*|fast) (\\w+ ){0,9}(work|works|working|results?|difference|kicks? in|improve*|clears?|see|notice),
+      when (\\w+ ){0,7}(working|results?|difference|kicks? in|improve*|clears? up|notice), start* (to )?work*, kick* in`,
+    pairs: [
+      [
+        `${ACTIVE_WORDS}, routine, been using, weeks?, month`,
+        `(no|any|zero) (real |visible )?(change|difference|results?|improvement),
+      (not|isnt) (working|doing anything), nothing (has |s )?(happen*|chang*), give up, too (early|soon)`,
+      ],
+    ],
+    strong: 'results, timeline, how long (until|till|til|before)',
+    weak: 'how long',
+  },
+} satisfies CueTable;

@@ -1,0 +1,183 @@
+import { ACNE_WORDS, ACTIVE_WORDS, PRODUCT_WORDS, SUNSCREEN_WORDS, type CueTable } from './cues';
+
+export const PRODUCT_CUES = {
+  retinoids: {
+    decisive: 'retinols?, retinal, retinoids?, tretinoin, adapalene, tazarotene',
+    strong: 'bakuchiol, vitamin a',
+  },
+  benzoyl_peroxide: {
+    decisive: 'benzoyl peroxide',
+    pairs: [['bleach*', 'towels?, pillow*, shirts?, sheets']],
+  },
+  salicylic_acid: { decisive: 'salicylic acid' },
+  vitamin_c: { decisive: 'vitamin c', strong: 'antioxidants?, ferulic' },
+  azelaic_acid: { decisive: 'azelaic acid' },
+  niacinamide: { decisive: 'niacinamide' },
+  hydrating_ingredients: {
+    decisive:
+      'hyaluronic acid, ceramides?, glycerine?, squalane, humectants?, occlusives?, slugging, panthenol, snail, peptides?',
+    strong: 'vaseline, petroleum, petrolatum, aquaphor, urea, hydrating (serum|ingredients?)',
+  },
+  exfoliation: {
+    decisive:
+      'exfoli*, glycolic, lactic, mandelic, ahas?, phas?, polyhydroxy, (chemical|acid) peels?, peeling solution',
+    strong: 'scrub*, dead skin, loofah, st ives, (face|cleansing) brush, dermaplan*',
+  },
+  combining_actives: {
+    decisive:
+      'skin cycling, (shouldnt|not|never|cant|dont) (i |you |be )?(mix*|combin(e|ed)|use together|go together)',
+    pairs: [
+      [
+        `${ACTIVE_WORDS}, actives, ingredients, treatments, serums`,
+        'mix*, combin(e|ed|ing), together, clash*, same (time|night|routine), cancel*, stack*',
+      ],
+    ],
+    strong: 'actives, too many (products|treatments|serums)',
+  },
+  ingredient_safety: {
+    decisive: `parabens?, sulph?ates?, sulfates?, sls, phthalates?, silicones?, dimethicone, oxybenzone, benzene, phenoxyethanol,
+      mineral oil, endocrine, hormone disrupt*, toxic, toxins, carcinogen*, alcohol denat, (cetyl|cetearyl|denatured) alcohol,
+      ingredients? ~ (avoid|bad|harmful|safe|watch out), clean beauty, what does (non ?)?comedogenic`,
+    pairs: [
+      [
+        'fragrances?(?! free), parfum, alcohol in, chemicals, preservatives?, essential oils?, natural, organic',
+        'bad, safe*, harm*, avoid, danger*, better, worr*, problem',
+      ],
+    ],
+    strong:
+      'fragrance(?! free), parfum, essential oils?, preservatives?, chemicals, organic, harmful, ingredients? (list|label)',
+    weak: 'ingredients?, safe, comedogenic, natural',
+  },
+  sunscreen_need: {
+    pairs: [
+      [
+        SUNSCREEN_WORDS,
+        `(really|even|still|actually|i|we|people|guys|men|skin) (need|have to), necessary, bother, worth, point, skip*, important,
+      every ?day, daily, indoors?, inside, winter, cloud*, overcast, rain*, windows?, vit(amin)? d, cancer, office, why (should|do|wear|use), year round, (dont|never) burn`,
+      ],
+    ],
+    strong:
+      'uv[ab]?, sun (damage|exposure), tan, tann*, sun ?beds?, skin cancer, blue light, melanoma, moles?',
+    weak: `${SUNSCREEN_WORDS}, sun`,
+  },
+  sunscreen_choice: {
+    decisive:
+      'white cast, (mineral|chemical|physical|tinted|matte|korean|zinc) (sunscreen|spf), broad spectrum, zinc oxide',
+    pairs: [
+      [
+        SUNSCREEN_WORDS,
+        `which, recommend*, best, a good, (what|whats) (kind|type|sunscreen|spf), suggest*, greasy, sticky, shiny, oily, matte, ghost*, ashy, chalky, white,
+      break* (me )?out, breakouts, acne, sting*, eyes, reaction, sensitive, (30|50) (or|vs|enough), is spf \\d\\d, mineral, separate, doesnt, wont, hate, buy*`,
+      ],
+    ],
+    strong: SUNSCREEN_WORDS,
+  },
+  sunscreen_application: {
+    decisive: 're ?appl*, (two|2) fingers?',
+    pairs: [
+      [
+        SUNSCREEN_WORDS,
+        `how (much|often|long), amount, top* (it )?up, how (\\w+ ){0,3}(apply|put), before (going|i go|heading), pill(s|ing), lasts?(?! (year|summer))( all day),
+      once, rub*, (wash|take)* (it )?off`,
+      ],
+    ],
+    weak: SUNSCREEN_WORDS,
+  },
+  routine_basics: {
+    decisive: `(where|how) (\\w+ ){0,3}(start|begin)(?! (using|on|with \\w+ acid|retin*)), (basic|simple|beginner*|starter|minimal*|easy|simplest|lazy) (\\w+ )?(routine|skincare|regimen),
+      bare minimum, new to (skincare|this|all), never (\\w+ ){0,3}(skincare|routine), skincare basics`,
+    strong:
+      'beginner, essentials, (a|good) (\\w+ )?(routine|regimen), what routine, get* (started|into skincare), (skip*|miss*) (a|one) (day|night), night shifts?',
+    weak: 'routine, basics, skincare, newbie, regimen, my skin',
+  },
+  application_order: {
+    decisive: `(what|which|right|correct|the|proper|in) order, order (of|to|do|should|matter), (goes|go|comes?) (on )?(first|last), other way (a)?round, sequence,
+      wait ~ between, between (steps|layers|products)`,
+    pairs: [
+      [
+        PRODUCT_WORDS,
+        'before or after, after or before, (over|under) or (over|under), first or, or \\w+ first, on top of, layer(ing)?',
+      ],
+    ],
+    strong: 'order, layer*, (put|apply) (on )?(first|when), first',
+  },
+  cleansing: {
+    decisive:
+      'double cleans*, micellar, (bar|hand|regular|normal) soap, (hot|cold) (showers?|water), (just|only) (use |with )?water, (body wash|shower gel|soap|shampoo) ~ (my |your |the )?face',
+    strong:
+      'cleanser, cleans(e|ing), (wash*|clean*|rins*) (my |your |the )?face, soap, wipes, wash ?cloth, flannel',
+    weak: 'wash*, shower*, towel',
+  },
+  moisturiser: {
+    pairs: [
+      [
+        'moisturiser?',
+        'which, what (kind|type|moisturiser), recommend*, (i|really|even|still) need, how (much|often), best, a good, suits?, greasy, sticky, heavy, (wont|doesnt) (clog|block)',
+      ],
+    ],
+    strong: 'moisturiser?, night cream, day cream, lotion',
+    weak: 'cream',
+  },
+  skin_type: {
+    decisive: `(tell|know|find|figure|work|determine|identify|test) (\\w+ ){0,4}skin ?type, (combination|combo) skin mean, (dry|oily) or (dry|oily|dehydrated|combination|combo),
+      dehydrated (or|vs) dry, dry (vs|and) dehydrated, (type|kind) of skin`,
+    pairs: [
+      [
+        'oily, greasy, shiny',
+        '(but|and|yet|while) (\\w+ ){0,4}(dry|tight|flaky), (dry|tight|flaky) (\\w+ ){0,2}(but|and|yet)',
+      ],
+    ],
+    strong: 'skin ?types?, dehydrated, combination, combo',
+  },
+  product_choice: {
+    decisive: `expensive, cheap*, pric(e|es|ey|y), afford*, dupes?, drug ?store, high end, luxury, fortune, (own|store|name) brands?, on a budget, generic,
+      (mens|womens|wifes|girlfriends|gfs) (\\w+ )?(products?|skincare|stuff|moisturiser|cleanser|creams?), (marketed|made|labell?ed) for (men|women), same brand`,
+    strong: 'brands?, budget, cost*, money, spend*, rip ?off, for men, korean, k beauty',
+    weak: 'cerave, cetaphil, the ordinary, la roche, neutrogena, nivea, kiehls, bulldog, aveeno, vanicream, buy, products?',
+  },
+  product_storage: {
+    decisive: `expir*, (out of|use by|sell by|past (its|the)) date, shelf life, (go|goes|gone|went) (off|bad), fridge, refrigerat*, (where|how) ~ (store|keep) (my|it|them|products), separated, once opened`,
+    pairs: [
+      [
+        PRODUCT_WORDS,
+        `still (good|ok|okay|fine|safe|usable|work), (smells?|looks?) (off|weird|funny|bad|different), turned (\\w+ )?(brown|orange|yellow), (hot|the|my) car,
+      years? old (bottle|tube|jar|tub), old (bottle|tube|jar|tub), last (year|summer)s?, stor(e|ing|age), froze*`,
+      ],
+    ],
+  },
+  optional_products: {
+    decisive: `toners?, (face|sheet|clay|mud|charcoal|led|peel off) masks?, essences?, gua sha, (jade|face|ice) rollers?, red light, (face|facial) (mist|oil|steamer|yoga)s?,
+      (need|point of|what is|whats) (a )?serums?, a facial(?! hair), facials`,
+    strong: 'masks?, gadgets?, devices?, concealer, make ?up, mists?',
+    weak: 'serums?',
+  },
+  diet_lifestyle: {
+    decisive: `diet, dairy, whey, creatine, chocolate, (junk|fast|greasy|fried|spicy) foods?, supplements?, masturbat*, no ?fap, fapping, smok(e|ing), vap(e|ing), nicotine,
+      protein (shakes?|powder), drink* (\\w+ ){0,3}(water|tea|coffee|milk|alcohol|beer), foods? ~ (skin|acne)`,
+    pairs: [
+      [
+        'sleep*, stress*, sugar(?! (or \\w+ )?scrub), milk, eat*, foods?, booze, beer, drinking, coffee(?! scrub), weed, vitamins, soda, pizza, biotin, keto, vegan',
+        `${ACNE_WORDS}, skin, complexion, face`,
+      ],
+    ],
+    weak: 'sleep*, stress*, sugar, milk, eat*, foods?, alcohol, coffee, tea, collagen, zinc',
+  },
+  exercise_sweat: {
+    decisive:
+      'chlorine, saunas?, steam room, (before|after|post|pre) (and \\w+ )?(the |a |my |i )?(gym|work ?outs?|working out|exercis*|training|run|running|practice|swim*|sports?|lifting)',
+    pairs: [
+      [
+        'gym, work ?outs?, working out, exercis*, training, swim*, pool, sweat(ing|y)?, helmet, bjj, cycling',
+        `${ACNE_WORDS}, skin, wash*, rins*, shower*`,
+      ],
+    ],
+    strong: 'helmet, sweating',
+    weak: 'gym, sweat*, work ?outs?, exercis*, swim*, pool, sports?',
+  },
+  home_remedies: {
+    decisive: `tooth ?paste, lemon*, baking soda, bicarb*, (apple cider )?vinegar, acv, turmeric, (coconut|olive|castor) oil, tea tree, witch hazel, tallow, rice water,
+      (home|natural|diy|kitchen|homemade) (remed*|masks?|cures?|treatments?|hacks?), sudocrem, rubbing alcohol, ice cubes?, egg whites?`,
+    strong:
+      'honey, aloe, garlic, oatmeal, yogh?urt, cucumber, ice, icing, diy, home ?made, remed*, rose ?water',
+  },
+} satisfies CueTable;
