@@ -8,8 +8,9 @@ export type ProductCaution =
   | 'fragrance'
   /** An ingredient with a comedogenicity grade of 4 or 5. */
   | 'comedogenic'
-  | 'dryingAlcohol'
-  /** A common contact allergen other than fragrance, such as methylisothiazolinone. */
+  /** A drying alcohol or a harsh surfactant. */
+  | 'drying'
+  /** A common contact allergen other than fragrance, such as methylisothiazolinone or oxybenzone. */
   | 'sensitiser'
   /** Urea or witch hazel. */
   | 'rednessTrigger'

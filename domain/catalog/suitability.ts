@@ -9,7 +9,7 @@ const IS_EXCLUDED: Record<ProductCaution, (answers: SkinAnswers) => boolean> = {
   fragrance: needsGentleCare,
   sensitiser: needsGentleCare,
   comedogenic: isClogProne,
-  dryingAlcohol: (answers) => needsGentleCare(answers) || isDryProne(answers),
+  drying: (answers) => needsGentleCare(answers) || isDryProne(answers),
   rednessTrigger: (answers) => answers.concerns.includes('redness'),
   extraActive: needsGentleCare,
   highStrength: (answers) =>

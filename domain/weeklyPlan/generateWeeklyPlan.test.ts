@@ -1,42 +1,25 @@
+import { createWeekLogs, WEEK_DATES } from '../../evaluation/routines/weekLogs';
 import { createTreatmentStep, planRoutines } from '../routine/planRoutines';
-import { PERIODS } from '../routine/routine';
-import { listDates } from '../time/localDate';
 import { applyPlanChanges } from './applyPlanChanges';
 import { generateWeeklyPlan } from './generateWeeklyPlan';
 
-const DATES = listDates('2027-01-04', 7);
 const ACNE_PROFILE = { skinType: 'oily', monkTone: 6, concerns: ['acne'], budget: 'low' };
 const PLAIN_PROFILE = { skinType: 'normal', monkTone: 3, concerns: [], budget: 'mid' };
 
 /** Returns 5 check-ins, of which the first `dayCount` carry `tags`. */
 function createCheckIns(tags, dayCount = 3, feelScore = 3) {
-  return DATES.slice(0, 5).map((date, index) => ({
+  return WEEK_DATES.slice(0, 5).map((date, index) => ({
     date,
     feelScore,
     tags: index < dayCount ? tags : [],
   }));
 }
 
-function createLogs(routines, skippedStepIds) {
-  return DATES.flatMap((date, dayIndex) =>
-    PERIODS.map((period) => ({
-      date,
-      period,
-      steps: routines[period]
-        .filter((step) => dayIndex < step.daysPerWeek)
-        .map((step) => ({
-          ...step,
-          status: skippedStepIds.includes(`${period}-${step.stepType}`) ? 'skipped' : 'done',
-        })),
-    })),
-  );
-}
-
 function createScans(lastScanOverrides) {
   const scan = { overall: 70, hydration: 70, texture: 70, clarity: 70, evenness: 70, concerns: [] };
   return [
-    { ...scan, date: DATES[0] },
-    { ...scan, date: DATES[6], ...lastScanOverrides },
+    { ...scan, date: WEEK_DATES[0] },
+    { ...scan, date: WEEK_DATES[6], ...lastScanOverrides },
   ];
 }
 
@@ -51,7 +34,9 @@ function generatePlan({
   skippedStepIds = [],
   ...overrides
 }) {
-  const logs = createLogs(routines, skippedStepIds);
+  const logs = createWeekLogs(routines, (period, stepType) =>
+    skippedStepIds.includes(`${period}-${stepType}`),
+  );
   return generateWeeklyPlan({
     profile,
     routines,

@@ -1,5 +1,5 @@
 import { isClogProne } from '../profile/profile';
-import { ACTIVES, canIrritate, isStrongActive, type ActiveId } from '../routine/actives';
+import { ACTIVES, canIrritate, type ActiveId } from '../routine/actives';
 import { createCoreStep } from '../routine/planRoutines';
 import { findStep } from '../routine/routineDiff';
 import { formatCount } from '../text/phrases';
@@ -73,7 +73,7 @@ function respondToDryness(week: Week, evidence: string): Proposal[] {
       .filter(({ activeId }) => activeId === 'hyaluronicAcid')
       .flatMap((treatment) => proposeIncrease(week, treatment, hydrationReason)),
     ...proposeNewActive(week, 'hyaluronicAcid', hydrationReason),
-    ...dryingTreatments.filter(({ activeId }) => isStrongActive(activeId)).flatMap(decreaseDrying),
+    ...dryingTreatments.flatMap(decreaseDrying),
     ...(canDropCleanser ? [cleanserRemoval] : []),
   ];
 }

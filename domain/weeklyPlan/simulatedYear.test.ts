@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { createWeekLogs, WEEK_DATES } from '../../evaluation/routines/weekLogs';
 import { SUB_SCORES, VISIBLE_CONCERNS } from '../contracts/analyzeSkin';
 import { weeklyPlanResponseSchema } from '../contracts/weeklyPlan';
 import { BUDGETS, CONCERNS, needsGentleCare, SKIN_TYPES } from '../profile/profile';
@@ -9,13 +10,11 @@ import { describeRoutines } from '../routine/describeRoutines';
 import { planRoutines } from '../routine/planRoutines';
 import { PERIODS } from '../routine/routine';
 import { diffRoutinePlans, findStep } from '../routine/routineDiff';
-import { listDates } from '../time/localDate';
 import { applyPlanChanges } from './applyPlanChanges';
 import { generateWeeklyPlan } from './generateWeeklyPlan';
 
 const WEEK_COUNT = 52;
 const YEAR_COUNT = 200;
-const DATES = listDates('2027-01-04', 7);
 
 const profileArbitrary = fc.record({
   skinType: fc.constantFrom(...SKIN_TYPES),
@@ -57,19 +56,11 @@ function createRequest(
   routines,
   { checkInCount, tags, feelScore, scans, skippedDayCounts },
 ) {
-  const logs = DATES.flatMap((date, dayIndex) =>
-    PERIODS.map((period) => ({
-      date,
-      period,
-      steps: routines[period]
-        .filter((step) => dayIndex < step.daysPerWeek)
-        .map((step) => ({
-          ...step,
-          status: dayIndex < skippedDayCounts[period] ? 'skipped' : 'done',
-        })),
-    })),
+  const logs = createWeekLogs(
+    routines,
+    (period, _stepType, dayIndex) => dayIndex < skippedDayCounts[period],
   );
-  const checkIns = DATES.slice(0, checkInCount).map((date) => ({ date, feelScore, tags }));
+  const checkIns = WEEK_DATES.slice(0, checkInCount).map((date) => ({ date, feelScore, tags }));
   return { profile, routines, logs, checkIns, scans };
 }
 

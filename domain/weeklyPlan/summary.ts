@@ -15,12 +15,12 @@ const ADVICE: Record<SignalKind, string> = {
     'Tone changes over months, so keep up your sunscreen and scan again in the same light.',
 };
 
-const EASING_SUMMARY =
-  'Your skin had an uncomfortable week, so this plan eases off. If it hurts or doesn’t settle, stop your treatment and see a pharmacist or doctor.';
+const IRRITATION_SUMMARY =
+  'Your skin had an uncomfortable week, so this plan puts comfort first. If it hurts or doesn’t settle, stop your treatment and see a pharmacist or doctor.';
 
 function summarizeChanges(week: Week): string {
   const kind = week.signals[0]?.kind;
-  if (kind === 'irritation') return EASING_SUMMARY;
+  if (kind === 'irritation') return IRRITATION_SUMMARY;
   if (kind) return 'Your skin changed a little this week, and this plan adjusts to match.';
   if (week.treatments.some(isOftenSkipped))
     return 'This plan makes your routine easier to keep up.';

@@ -60,8 +60,9 @@ export function readReferenceProducts(dataDirectory: string): Map<string, Refere
   const rows = readRows<ProductRow>(join(dataDirectory, 'products/products.csv'));
   return new Map(
     rows.map((row) => {
-      // Labels insert common names, as in "Cocos Nucifera (Coconut) Oil".
-      const inciText = row.ingredients.replace(/\s*\([^)]*\)/g, '');
+      // Labels insert common names, as in "Cocos Nucifera (Coconut) Oil", and one row
+      // has the OCR error "lsopropyl".
+      const inciText = row.ingredients.replace(/\s*\([^)]*\)/g, '').replace(/\blso/g, 'Iso');
       const activeIds = ACTIVE_IDS.filter((activeId) => ACTIVE_PATTERNS[activeId].test(inciText));
       const isComedogenic = comedogenicPatterns.some((patterns) =>
         patterns.every((pattern) => pattern.test(inciText)),

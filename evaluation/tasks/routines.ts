@@ -5,13 +5,13 @@ import type { CallableRequest } from '@domain/contracts/callables';
 import { CONCERNS, skinAnswersSchema, type SkinAnswers } from '@domain/profile/profile';
 import { generateRoutines } from '@domain/routine/generateRoutines';
 import { planRoutines } from '@domain/routine/planRoutines';
-import { PERIODS, type RoutineSteps } from '@domain/routine/routine';
-import { listDates } from '@domain/time/localDate';
+import type { RoutineSteps } from '@domain/routine/routine';
 import { generateWeeklyPlan } from '@domain/weeklyPlan/generateWeeklyPlan';
 
 import { checkCatalog, checkPicks } from '../routines/checkPicks';
 import { listAllQuizAnswers } from '../routines/quizAnswers';
 import { readReferenceProducts } from '../routines/referenceProducts';
+import { createWeekLogs, WEEK_DATES } from '../routines/weekLogs';
 import type { Measurement } from '../task';
 
 const inputSchema = z.object({ profile: skinAnswersSchema });
@@ -27,21 +27,15 @@ export async function evaluate(dataDirectory: string): Promise<Measurement[]> {
 
 function createFullWeek(profile: SkinAnswers): CallableRequest<'weeklyPlan'> {
   const routines = planRoutines(profile);
-  const dates = listDates('2027-01-04', 7);
   return {
     profile,
     routines,
-    logs: dates.flatMap((date) =>
-      PERIODS.map((period) => ({
-        date,
-        period,
-        routineId: period,
-        status: 'complete',
-        completedAt: null,
-        steps: routines[period].map((step) => ({ ...step, status: 'done' })),
-      })),
-    ),
-    checkIns: dates.map((date) => ({ date, feelScore: 2, tags: ['itchy', 'tight', 'breakout'] })),
+    logs: createWeekLogs(routines, () => false),
+    checkIns: WEEK_DATES.map((date) => ({
+      date,
+      feelScore: 2,
+      tags: ['itchy', 'tight', 'breakout'],
+    })),
     scans: [],
   };
 }

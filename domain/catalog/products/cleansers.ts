@@ -69,7 +69,7 @@ export const CLEANSERS: readonly Product[] = [
     form: 'tube',
     keyIngredients: ['Glycerin', 'Aloe'],
     skinTypes: ['normal'],
-    cautions: ['fragrance', 'rednessTrigger'],
+    cautions: ['fragrance', 'rednessTrigger', 'drying'],
   },
   {
     id: 'paula-s-choice-resist-perfectly-balanced-foaming-cleanser',
@@ -119,6 +119,6 @@ export const CLEANSERS: readonly Product[] = [
     form: 'bottle',
     keyIngredients: ['Glycerin'],
     skinTypes: ['oily', 'combination', 'normal'],
-    cautions: ['fragrance'],
+    cautions: ['fragrance', 'drying'],
   },
 ];

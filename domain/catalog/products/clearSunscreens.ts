@@ -85,6 +85,7 @@ export const CLEAR_SUNSCREENS: readonly Product[] = [
     keyIngredients: ['Avobenzone', 'Octocrylene', 'Niacinamide'],
     skinTypes: ['sensitive', 'dry'],
     concerns: ['redness'],
+    cautions: ['comedogenic'],
   },
   {
     id: 'beauty-of-joseon-day-dew-sunscreen-lightweight-spf-50',

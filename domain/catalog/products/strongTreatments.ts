@@ -95,7 +95,7 @@ export const STRONG_TREATMENTS: readonly Product[] = [
     form: 'pump',
     activeId: 'retinol',
     keyIngredients: ['Retinol', 'Ceramides', 'Niacinamide'],
-    cautions: ['dryingAlcohol', 'comedogenic'],
+    cautions: ['drying', 'comedogenic'],
   },
   {
     id: 'kiehl-s-micro-dose-anti-aging-retinol-serum-with-ceramides-and-peptide',

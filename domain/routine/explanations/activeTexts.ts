@@ -32,7 +32,7 @@ export const ACTIVE_TEXTS: Record<ActiveId, ActiveText> = {
   adapalene: {
     instruction: 'Spread a thin layer of adapalene.',
     description:
-      'Adapalene is a retinoid, a relative of vitamin A. It stops dead cells plugging pores, though spots can flare at first.',
+      'Adapalene is a retinoid, related to vitamin A. It keeps pores from clogging, though spots can flare at first.',
     benefits: {
       acne: 'Adapalene works on spots before they surface, which no wash can do.',
       texture: 'Adapalene clears the small blocked pores that make skin feel bumpy.',

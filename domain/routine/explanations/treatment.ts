@@ -91,7 +91,7 @@ function explainOtherTreatment(
   const noun = CONCERN_NOUNS[concern];
   return otherActiveId && ACTIVES[otherActiveId].helpsWith.includes(concern)
     ? `Your ${PERIOD_LABELS[OTHER_PERIODS[period]].toLowerCase()} treatment works on the ${noun}.`
-    : `This step isn’t aimed at ${noun}.`;
+    : `This step won’t treat ${noun}.`;
 }
 
 function explainWhat(context: TreatmentContext): string {
