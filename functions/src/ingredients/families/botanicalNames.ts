@@ -23,9 +23,10 @@ const FORMS = splitWords(`
 
 /** The part of the plant and the form made from it, as in "FLOWER/LEAF JUICE POWDER". */
 const PREPARATION = new RegExp(
-  `^(?:(?:${PARTS})(?:[ /]|$))*(?:(?:${FORMS})(?:[ /](?:EXTRACT|OIL|POWDER|UNSAPONIFIABLES))*)?$`,
+  `^(?:(?:${PARTS})(?:[ /]|$))*(?:(?:${FORMS})(?:[ /](?:EXTRACT|EXPRESSED|OIL|POWDER|UNSAPONIFIABLES))*)?$`,
 );
 const PREPARATION_START = new RegExp(`^(?:${PARTS}|${FORMS})(?:/|$)`);
+const HAS_FORM = new RegExp(String.raw`\b(?:${FORMS})\b`);
 const MAX_EPITHET_COUNT = 2;
 
 function isEpithet(word: string): boolean {
@@ -46,8 +47,8 @@ function findLatinName(words: string[]): string | undefined {
 
 export interface BotanicalMatch {
   ingredient: Ingredient;
-  /** True for a name such as "LAVENDER OIL", which often repeats the Latin name before it. */
-  isEnglishName: boolean;
+  /** `plantOnly` is a Latin name with no form, such as oil or extract, after it. */
+  source: 'latinName' | 'englishName' | 'plantOnly';
 }
 
 /** Reads the normalised `name` as a plant in Latin or English, followed by its preparation. */
@@ -69,5 +70,6 @@ export function findBotanical(name: string): BotanicalMatch | undefined {
     inciName: isEnglishName ? name : latinName,
     role: getBotanicalRole(latinName),
   };
-  return { ingredient, isEnglishName };
+  if (isEnglishName) return { ingredient, source: 'englishName' };
+  return { ingredient, source: HAS_FORM.test(preparation) ? 'latinName' : 'plantOnly' };
 }

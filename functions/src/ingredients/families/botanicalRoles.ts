@@ -66,7 +66,8 @@ function isEssentialOil(name: string, genus: string): boolean {
 export function getBotanicalRole(name: string): Role {
   const words = name.split(/[ /]/);
   const form = words.at(-1) ?? '';
-  if (form === 'OIL') return isEssentialOil(name, words[0] ?? '') ? 'essentialOil' : 'plantOil';
+  if (form === 'OIL' || form === 'EXPRESSED')
+    return isEssentialOil(name, words[0] ?? '') ? 'essentialOil' : 'plantOil';
   const formRole = ROLES_BY_FORM[form];
   if (formRole) return formRole;
   if (SCENTED_EXTRACT.test(name)) return 'scentedExtract';

@@ -8,12 +8,9 @@ const FATTY_STEM = 'LAUR|COC|MYRIST|PALM|STEAR|OLE|OLIV|CAPR|CET|DEC|BEHEN|TALLO
 const FAMILY_RULES: readonly (readonly [RegExp, Role])[] = [
   [/^CI 7749[129]$/, 'ironOxide'],
   [/^CI [1-7]\d{4}$/, 'colour'],
-  [
-    /^(?:(?:ACID|BASIC|HC|PIGMENT|SOLVENT|EXT\.?) )?(?:RED|YELLOW|BLUE|GREEN|ORANGE|VIOLET|BLACK|BROWN) (?:NO\. )?\d{1,3}(?: LAKE)?$/,
-    'colour',
-  ],
-  [/^SD ALCOHOL \d{1,2}(?:-[A-H])?$/, 'dryingAlcohol'],
-  [/[A-Z]PEPTIDE-\d/, 'peptide'],
+  [/^(?:RED|YELLOW|BLUE|GREEN|ORANGE|VIOLET|BLACK|BROWN) \d{1,2}$/, 'colour'],
+  [/^(?:ALCOHOL DENAT\.? )?SD ALCOHOL \d{1,2}(?:-[A-H])?$/, 'dryingAlcohol'],
+  [/[A-Z]PEPTIDE-\d|^\S+YL [A-Z]+PEPTIDE$/, 'peptide'],
   [/^CERAMIDE (?:\d|[A-Z]{2,3}$)|SPHINGOSINE$/, 'barrierLipid'],
   [/ HYALURON(?:ATE|IC ACID)\b/, 'hyaluronicAcid'],
   [/ RETINOATE$/, 'retinoid'],
@@ -22,7 +19,7 @@ const FAMILY_RULES: readonly (readonly [RegExp, Role])[] = [
   [/TOCOPHERYL \S+(?:ATE|IDE)$/, 'vitaminE'],
   [/[A-Z]PARABEN$/, 'preservative'],
   [/ISOTHIAZOLINONE$/, 'sensitisingPreservative'],
-  [/\S FERMENT(?: (?:LYSATE|EXTRACT|FILTRATE|OIL))*$|\S LYSATE$/, 'ferment'],
+  [/\S FERMENT(?: (?:LYSATE|EXTRACT|FILTRATE|OIL))*$|\S (?:LYSATE|FILTRATE)$/, 'ferment'],
   [
     /[A-Z]METHICON(?:E|OL)\b|SILOXANE\b|SILSESQUIOXANE\b|SILOXYSILICATE\b|^POLYSILICONE-\d|[A-Z]SILANE$/,
     'silicone',

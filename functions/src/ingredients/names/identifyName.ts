@@ -1,4 +1,4 @@
-import { findBotanical } from '../families/botanicalNames';
+import { findBotanical, type BotanicalMatch } from '../families/botanicalNames';
 import { findChemicalRole } from '../families/chemicalFamilies';
 import type { Ingredient } from '../roles';
 import { findTableIngredient } from '../table/ingredientTable';
@@ -7,26 +7,27 @@ import { correctSpelling, isSpelledCorrectly } from './spelling';
 
 export interface NameMatch {
   ingredient: Ingredient;
-  source: 'table' | 'latinName' | 'englishName' | 'chemicalFamily' | 'correction';
+  source: 'table' | BotanicalMatch['source'] | 'chemicalFamily' | 'correction';
 }
 
 const MAX_NAME_LENGTH = 300;
-const PARENTHESES = /\s?\([^()]*\)/g;
-const FINAL_PARENTHESES = /\(([^()]*)\)$/;
+const PARENTHESES = /\([^()]*\)/g;
+/** Parentheses that group the parts of one name: "Bacillus/(Rice/Soybean) Ferment". */
+const GROUPING_PARENTHESES = /^\(|[/-]\(|\([^()]*\/[^()]*\) ?\S/;
+/** Up to five words, then a name in parentheses, then any rest of that name. */
+const NAME_IN_PARENTHESES = /^(?:[^\s/()]+ ){1,5}\(([^()]*)\)([^()]*)$/;
 /** A name in this form says less than the name in its parentheses: "Vitamin A (Retinyl Acetate)". */
 const GENERIC_NAME = /^(?:VITAMIN [A-Z]\d?|IRON OXIDES?) ?\(/;
 /** No chemical name contains these, so they show that a separator is missing. */
-const STANDALONE_WORD = /\b(?:AQUA|PARFUM|FRAGRANCE)\b/;
+export const STANDALONE_WORD = /\b(?:AQUA|PARFUM|FRAGRANCE|LIMONENE|LINALOOL|PHENOXYETHANOL)\b/i;
+
+function collapseSpaces(text: string): string {
+  return text.replace(/ +/g, ' ').trim();
+}
 
 function matchListedName(name: string): NameMatch | undefined {
   const ingredient = findTableIngredient(name);
-  if (ingredient) return { ingredient, source: 'table' };
-  const botanical = findBotanical(name);
-  if (!botanical) return undefined;
-  return {
-    ingredient: botanical.ingredient,
-    source: botanical.isEnglishName ? 'englishName' : 'latinName',
-  };
+  return ingredient ? { ingredient, source: 'table' } : findBotanical(name);
 }
 
 function matchChemicalFamily(name: string): NameMatch | undefined {
@@ -45,24 +46,24 @@ function matchName(name: string): NameMatch | undefined {
   return matchListedName(name) ?? matchChemicalFamily(name) ?? matchCorrectedName(name);
 }
 
-/** Tries each reading of a name with parentheses, from the most literal to the least. */
-function matchNameWithParentheses(name: string): NameMatch | undefined {
-  const innerName = FINAL_PARENTHESES.exec(name)?.[1]?.trim();
-  const innerMatch = innerName ? matchName(innerName) : undefined;
-  if (innerMatch && GENERIC_NAME.test(name)) return innerMatch;
+function matchInnerName(name: string): NameMatch | undefined {
+  const [, innerName, rest] = NAME_IN_PARENTHESES.exec(name) ?? [];
+  return innerName ? matchName(collapseSpaces(`${innerName} ${rest}`)) : undefined;
+}
 
-  const unwrappedName = name.replace(/[()\s]+/g, ' ').trim();
-  const outerName = name.replace(PARENTHESES, ' ').replace(/ +/g, ' ').trim();
-  // "Knotweed (Polygonum Aviculare) Extract" has the Latin name inside the parentheses.
-  const nameFromParentheses = name
-    .slice(name.indexOf('(') + 1)
-    .replace(/\) ?/, ' ')
-    .trim();
+function matchNameWithParentheses(name: string): NameMatch | undefined {
+  const innerMatch = GENERIC_NAME.test(name) ? matchInnerName(name) : undefined;
+  if (innerMatch) return innerMatch;
+
+  const unwrappedName = collapseSpaces(name.replace(/[()]/g, ' '));
+  // The second pass removes the outer level of nested parentheses.
+  const outerName = collapseSpaces(name.replace(PARENTHESES, ' ').replace(PARENTHESES, ' '));
+  const familyName = GROUPING_PARENTHESES.test(name) ? name : outerName;
   return (
     matchListedName(unwrappedName) ??
-    matchName(outerName) ??
-    innerMatch ??
-    (nameFromParentheses.includes('(') ? undefined : matchListedName(nameFromParentheses))
+    matchListedName(outerName) ??
+    matchChemicalFamily(familyName) ??
+    matchCorrectedName(outerName)
   );
 }
 
@@ -71,4 +72,12 @@ export function identifyName(printedName: string): NameMatch | undefined {
   if (printedName.length > MAX_NAME_LENGTH) return undefined;
   const name = normalizeName(printedName);
   return name.includes('(') ? matchNameWithParentheses(name) : matchName(name);
+}
+
+/** Identifies an unknown `printedName` by its parentheses: "Knotweed (Polygonum Aviculare) Oil". */
+export function identifyInnerName(printedName: string): NameMatch | undefined {
+  if (printedName.length > MAX_NAME_LENGTH) return undefined;
+  const match = matchInnerName(normalizeName(printedName));
+  // A family name in parentheses is a part of the whole name, not another name for it.
+  return match?.source === 'chemicalFamily' ? undefined : match;
 }

@@ -6,6 +6,10 @@ export const PERCENTAGE =
 const QUALIFIERS =
   /\b(?:CERTIFIED|ORGANIC|PURE|RAW|(?:EXTRA )?VIRGIN|COLD[ -]PRESSED|UNREFINED|MICRONI[SZ]ED|(?:NON[ -])?NANO|ANHYDROUS|USP|NF|BP)\b/g;
 
+/** Text copied from a Russian-language site mixes these Cyrillic letters into Latin names. */
+const CYRILLIC_LOOKALIKES = 'АВЕКМНОРСТХ';
+const LATIN_LOOKALIKES = 'ABEKMHOPCTX';
+
 const SPELLING_RULES: readonly (readonly [RegExp, string])[] = [
   [new RegExp(PERCENTAGE, 'gi'), ' '],
   [QUALIFIERS, ' '],
@@ -15,15 +19,21 @@ const SPELLING_RULES: readonly (readonly [RegExp, string])[] = [
   [/\bALUMINIUM\b/g, 'ALUMINUM'],
   [/\bC\.?[IL1]\.?[ -]?(?=\d{5}\b)/g, 'CI '],
   [/\bF?D ?& ?C\b|\bNO\b\.?(?= ?\d)|#|(?<=\d )(?:AL(?:UMINUM)? )?LAKE\b/g, ' '],
+  [/\bC(\d{1,2})-C(?=\d)/g, 'C$1-'],
+  [/\bHCI\b/g, 'HCL'],
   [/\s+/g, ' '],
   [/ ?([/-]) ?/g, '$1'],
   [/\b(PEG|PPG|POLYGLYCERYL|[A-Z]+(?:ETH|PEPTIDE|QUATERNIUM)) ?(?=\d)/g, '$1-'],
-  [/^ ?(?:DL|D|L)[- ](?=[A-Z]{4})/, ''],
+  [/^ ?(?:DL|D|L)[- ](?=[A-Z]{4})(?!.*\d)/, ''],
 ];
 
 /** Returns `printedName` in upper case and INCI spelling, without accents, amounts or footnotes. */
 export function normalizeName(printedName: string): string {
-  const upperCaseName = printedName.normalize('NFD').replace(/\p{M}/gu, '').toUpperCase();
+  const upperCaseName = printedName
+    .normalize('NFD')
+    .replace(/\p{M}/gu, '')
+    .toUpperCase()
+    .replace(/[А-Я]/g, (letter) => LATIN_LOOKALIKES[CYRILLIC_LOOKALIKES.indexOf(letter)] ?? letter);
   return SPELLING_RULES.reduce(
     (name, [pattern, replacement]) => name.replace(pattern, replacement),
     upperCaseName,

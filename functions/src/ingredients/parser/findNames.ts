@@ -1,5 +1,5 @@
 import { identifyName, type NameMatch } from '../names/identifyName';
-import { isLinkingWord } from './prose';
+import { hasLinkingWord, isForeignWord } from './prose';
 import { REMARK } from './splitSegments';
 
 /** What lies between two words. Only a `space` or a `slash` usually lies inside a name. */
@@ -13,6 +13,11 @@ export interface Span {
   match?: NameMatch;
 }
 
+interface Word extends Span {
+  isLinking: boolean;
+  isForeign: boolean;
+}
+
 /** A word with the remarks and the percentage that follow it, or a percentage and its word. */
 const AMOUNT = String.raw`[<>≤]?[\d.,-]{1,9}\s?%(?:\s?w/[wv])?`;
 const WORD = new RegExp(
@@ -22,10 +27,21 @@ const WORD = new RegExp(
 const CONJUNCTION = /^(?:and|&|\*+)$/i;
 
 const MAX_NAME_WORD_COUNT = 10;
+/** A stray space leaves two such words in a name: "Pheno xyethanol". */
+const MAX_FOREIGN_WORD_COUNT = 2;
 const UNKNOWN_WORD_COST = 3;
 /** More than a table name costs, so two names on two lines stay two names. */
 const BREAK_INSIDE_NAME_COST = 1.1;
-const COSTS_BY_SOURCE = { table: 1, latinName: 1.2, englishName: 1.2, correction: 1.8 };
+/** Names that start longer names more often than they stand alone: "PEG-8 Dimethicone". */
+const NAME_PREFIX = /^(?:PEG|PPG)-\d+$/;
+const NAME_PREFIX_COST = 1.5;
+const COSTS_BY_SOURCE = {
+  table: 1,
+  latinName: 1.2,
+  englishName: 1.2,
+  correction: 1.8,
+  plantOnly: 2.5,
+};
 /** Families whose names join other names with slashes: "Lactobacillus/Rice Ferment". */
 const COMPOSITE_ROLES = new Set(['polymer', 'silicone', 'ferment']);
 
@@ -35,8 +51,8 @@ function classifyGap(gapText: string, previousWord: string, isLineList: boolean)
   return isLineEnd || /%\)?$/.test(previousWord) ? 'break' : 'space';
 }
 
-function splitIntoWords(text: string, isLineList: boolean): Span[] {
-  const words: Span[] = [];
+function splitIntoWords(text: string, isLineList: boolean): Word[] {
+  const words: Word[] = [];
   let isAfterConjunction = false;
   for (const { 0: word, index } of text.matchAll(WORD)) {
     if (CONJUNCTION.test(word)) {
@@ -48,7 +64,14 @@ function splitIntoWords(text: string, isLineList: boolean): Span[] {
       previous && !isAfterConjunction
         ? classifyGap(text.slice(previous.endIndex, index), previous.text, isLineList)
         : 'break';
-    words.push({ text: word, startIndex: index, endIndex: index + word.length, gapBefore });
+    words.push({
+      text: word,
+      startIndex: index,
+      endIndex: index + word.length,
+      gapBefore,
+      isLinking: hasLinkingWord(word),
+      isForeign: isForeignWord(word),
+    });
     isAfterConjunction = false;
   }
   return words;
@@ -66,20 +89,22 @@ export function joinSpans(text: string, first: Span, last: Span): Span {
 }
 
 /** A family pattern also matches several names run together, so it costs more than they do. */
-function getFamilyCost(match: NameMatch, words: Span[], isDelimited: boolean): number {
-  if (!isDelimited) return words.length + 0.5;
-  const hasSlash = words.slice(1).some(({ gapBefore }) => gapBefore === 'slash');
-  if (hasSlash && COMPOSITE_ROLES.has(match.ingredient.role)) return 1.5;
-  return Math.max(2.1, words.length / 2);
+function getFamilyCost(match: NameMatch, gaps: Gap[], gapAfter: Gap): number {
+  const [gapBefore = 'break', ...innerGaps] = gaps;
+  const wordCount = gaps.length;
+  if (innerGaps.some(isFirmGap)) return wordCount * UNKNOWN_WORD_COST - 1;
+  if (!isFirmGap(gapBefore) || !isFirmGap(gapAfter)) return wordCount + 0.5;
+  if (innerGaps.includes('slash') && COMPOSITE_ROLES.has(match.ingredient.role)) return 1.5;
+  return Math.max(2.1, wordCount / 2);
 }
 
-function getNameCost(match: NameMatch, words: Span[], nextWord: Span | undefined): number {
-  const [firstGap = 'break', ...innerGaps] = words.map(({ gapBefore }) => gapBefore);
-  const breakCost = innerGaps.filter((gap) => gap === 'break').length * BREAK_INSIDE_NAME_COST;
-  if (match.source !== 'chemicalFamily') return COSTS_BY_SOURCE[match.source] + breakCost;
-  const isDelimited =
-    isFirmGap(firstGap) && isFirmGap(nextWord?.gapBefore ?? 'break') && !innerGaps.some(isFirmGap);
-  return getFamilyCost(match, words, isDelimited) + breakCost;
+/** `gaps` holds the gap before each word of the name. */
+function getNameCost(match: NameMatch, gaps: Gap[], gapAfter: Gap): number {
+  const isPrefix = gapAfter === 'space' && NAME_PREFIX.test(match.ingredient.inciName);
+  const prefixCost = isPrefix ? NAME_PREFIX_COST : 0;
+  if (match.source === 'chemicalFamily') return getFamilyCost(match, gaps, gapAfter) + prefixCost;
+  const breakCount = gaps.slice(1).filter((gap) => gap === 'break').length;
+  return COSTS_BY_SOURCE[match.source] + breakCount * BREAK_INSIDE_NAME_COST + prefixCost;
 }
 
 interface Reading {
@@ -89,18 +114,20 @@ interface Reading {
   nextIndex: number;
 }
 
-/** Lists the readings of each name that starts at word `startIndex`, without the cost of the rest. */
-function listNameReadings(text: string, words: Span[], startIndex: number): Reading[] {
+/** Lists a reading for each name that starts at word `startIndex`, without the rest's cost. */
+function listNameReadings(text: string, words: Word[], startIndex: number): Reading[] {
   const readings: Reading[] = [];
-  const nameWords: Span[] = [];
+  const nameWords: Word[] = [];
   for (const word of words.slice(startIndex, startIndex + MAX_NAME_WORD_COUNT)) {
-    if (isLinkingWord(word.text)) break;
     nameWords.push(word);
+    const foreignWordCount = nameWords.filter(({ isForeign }) => isForeign).length;
+    if (word.isLinking || foreignWordCount > MAX_FOREIGN_WORD_COUNT) break;
     const span = joinSpans(text, nameWords[0] ?? word, word);
     const match = identifyName(span.text);
     if (!match) continue;
     const nextIndex = startIndex + nameWords.length;
-    const cost = getNameCost(match, nameWords, words[nextIndex]);
+    const gaps = nameWords.map(({ gapBefore }) => gapBefore);
+    const cost = getNameCost(match, gaps, words[nextIndex]?.gapBefore ?? 'break');
     readings.push({ cost, span: { ...span, match }, nextIndex });
   }
   return readings;

@@ -1,25 +1,26 @@
 import { listWords, normalizeName } from '../names/normalizeName';
-import { isSpelledCorrectly } from '../names/spelling';
+import { correctSpelling, isSpelledCorrectly } from '../names/spelling';
 import { splitWords } from '../words/splitWords';
 
 /** Words that join a sentence. A name beside one is mentioned, not listed: "rinse with water". */
 const LINKING_WORDS = splitWords(`
-  AN ARE AS AT BE BY CAN CONTAIN CONTAINS FOR FREE FROM HAS HAVE HELPS IF IN INTO IS IT ITS MAY NOT OF
-  ON OR OUR PLUS THAT THE THEN THIS TO WHEN WHICH WILL WITH YOU YOUR AVEC DANS DES EST LES PAR POUR
-  SONT SUR UNE AUS MIT UND
+  AN ARE AS AT AUS AVEC BE BY CAN CONTAIN CONTAINS DANS DES EST FOR FREE FROM HAS HAVE HELPS IF IN
+  INTO IS IT ITS LES MAY MIT NOT OF ON OR OUR PAR PLUS POUR SANS SONT SUR THAT THE THEN THIS TO UND
+  UNE WHEN WHICH WILL WITH WITHOUT YOU YOUR
 `);
 
-/** Words of the directions, claims, product names and addresses around a list. */
+/** Words of the directions, claims, product names, purposes and addresses around a list. */
 const PACKAGING_WORDS = splitWords(`
-  ACNE AFTER APPLY AVOID BALM BATCH BEFORE BEST BIOLOGIQUE CALL CARE CAUTION CHILDREN CLEANSER COM
-  COMMENTS COMPLEX COSMOS CREAM CREME DAILY DERIVED DERMATOLOGICALLY DERMATOLOGIST DERMATOLOGISTS
-  DIRECTIONS DISTRIBUTED DRUG DRY ECOCERT EVENING EXP EXTERNAL EYES FACE FACIAL FACTS FIL FL FORMULA
-  FRIENDLY GENTLE GENTLY GMBH HTTP HTTPS HYDRATES HYDRATING HYPOALLERGENIC INC INFORMATION KEEP LLC
-  LOT LOTION LTD MADE MASSAGE MEN ML MOISTURISER MOISTURISING MOISTURIZER MOISTURIZING MORNING
-  NATURALLY NET NIGHT NONCOMEDOGENIC COMEDOGENIC ONLY ORGANIC ORIGIN ORIGINE OZ PAT PATENT PLEASE
-  PRODUCT PROTECTANT PURPOSE PURPOSES QUESTIONS RECYCLABLE RESISTANT RINSE SENSITIVE SERUM SHAKE SKIN
-  SOOTHES SPF STEP STORE SUITABLE SUNSCREEN TESTED TONER TREATMENT UNSCENTED USE USES VEGAN WARNING
-  WARNINGS WASH WWW
+  ACNE AFTER ANTIOXIDANT APPLY AVOID BALM BATCH BEFORE BEST BIOLOGIQUE BLEND CALL CARE CAUTION
+  CHILDREN CLEANSER COM COMEDOGENIC COMMENTS COMPLEX COSMOS CREAM CREME DAILY DERIVED
+  DERMATOLOGICALLY DERMATOLOGIST DERMATOLOGISTS DIRECTIONS DISTRIBUTED DRUG DRY ECOCERT EMOLLIENT
+  EMULSIFIER EVENING EXP EXTERNAL EYES FACE FACIAL FACTS FIL FL FORMULA FRIENDLY GENTLE GENTLY GMBH
+  HTTP HTTPS HUMECTANT HYDRATES HYDRATING HYPOALLERGENIC INC INFORMATION KEEP LLC LOT LOTION LTD
+  MADE MASSAGE MEN ML MOISTURISER MOISTURISING MOISTURIZER MOISTURIZING MORNING NATURALLY NET NIGHT
+  NO NONCOMEDOGENIC ONLY ORGANIC ORIGIN ORIGINE OZ PAT PATENT PLEASE PRESERVATIVE PRODUCT PROTECTANT
+  PROTECTION PURPOSE PURPOSES QUESTIONS RECYCLABLE RESISTANT RINSE SCENT SENSITIVE SERUM SHAKE SKIN
+  SOLVENT SOOTHES SPF STEP STORE SUITABLE SUNSCREEN SUNSCREENS SURFACTANT TECHNOLOGY TESTED
+  THICKENER TONER TREATMENT UNSCENTED USE USES VEGAN WARNING WARNINGS WASH WWW
 `);
 
 const LINKING_WORD_SET = new Set(LINKING_WORDS);
@@ -27,14 +28,20 @@ const PROSE_WORD_SET = new Set([...LINKING_WORDS, ...PACKAGING_WORDS]);
 const MAX_UNKNOWN_NAME_WORD_COUNT = 6;
 
 /** The French half of a bilingual name, as in "Yeast Extract/Extrait de levure". */
-const TRANSLATION = /^(?:EXTRAIT|HUILE|CIRE|BEURRE|PROTEINE|EAU|TERRE|GOMME|JUS|ACIDE|ALCOOL)\b/;
+const TRANSLATION =
+  /^(?:EXTRAIT|HUILE|CIRE|BEURRE|PROTEINE|EAU|TERRE|GOMME|JUS|ACIDE|ALCOOL|POUDRE)\b/;
 
 function listOuterWords(text: string): string[] {
   return listWords(text.replace(/\([^()]*\)/g, ' ').toUpperCase());
 }
 
-export function isLinkingWord(word: string): boolean {
-  return listOuterWords(word).some((part) => LINKING_WORD_SET.has(part));
+export function hasLinkingWord(text: string): boolean {
+  return listOuterWords(text).some((word) => LINKING_WORD_SET.has(word));
+}
+
+/** True when `word` is neither a vocabulary word nor a misspelling of one. */
+export function isForeignWord(word: string): boolean {
+  return !isSpelledCorrectly(correctSpelling(listOuterWords(word).join(' ')));
 }
 
 export function isTranslation(text: string): boolean {
@@ -44,7 +51,8 @@ export function isTranslation(text: string): boolean {
 /** True when the unidentified `text` is a sentence, a heading or a code rather than a name. */
 export function isProse(text: string): boolean {
   const words = listOuterWords(text);
-  if (words.length > 1 && isSpelledCorrectly(words.join(' ')) && !words.some(isLinkingWord)) {
+  // Some packaging words also occur in names, as in "Calf Skin Hydrolysate".
+  if (words.length > 1 && isSpelledCorrectly(words.join(' ')) && !hasLinkingWord(text)) {
     return words.every((word) => PROSE_WORD_SET.has(word));
   }
   return (

@@ -2,6 +2,7 @@ import { identifyName } from '../names/identifyName';
 import { PERCENTAGE } from '../names/normalizeName';
 import { isSpelledCorrectly } from '../names/spelling';
 import { readSegment, type Entry } from './readSegment';
+import { splitIntoGroups } from './splitIntoGroups';
 import type { Section } from './splitSections';
 import { splitSegments, type Segment } from './splitSegments';
 
@@ -52,13 +53,10 @@ function markProseSentence(sentence: Entry[]): Entry[] {
 }
 
 /** Returns the entries of each stretch without prose that has an identified name. */
-function selectBesideNames(sentence: Entry[]): Entry[] {
-  const stretches: Entry[][] = [[]];
-  for (const entry of sentence) {
-    if (entry.isProse) stretches.push([]);
-    else stretches.at(-1)?.push(entry);
-  }
-  return stretches.filter((stretch) => stretch.some(({ match }) => match)).flat();
+function selectBesideNames(entries: Entry[]): Entry[] {
+  return splitIntoGroups(entries, (entry, previous) => entry.isProse !== previous.isProse)
+    .filter((stretch) => stretch.some(({ match }) => match))
+    .flat();
 }
 
 /** Reads the names of `section` in order. An unknown name stays only where it is part of a list. */
@@ -72,7 +70,9 @@ export function readSection(section: Section): Entry[] {
     );
   }
 
-  const listedEntries = new Set(sentences.flatMap(selectBesideNames));
+  // Consecutive sentences of one entry each are a list that full stops separate.
+  const lists = splitIntoGroups(sentences, (next, previous) => next.length + previous.length > 2);
+  const listedEntries = new Set(lists.flatMap((list) => selectBesideNames(list.flat())));
   return entries.filter((entry, index) => {
     if (entry.isProse) return false;
     const isBetweenNames = entries[index - 1]?.match && entries[index + 1]?.match;

@@ -1,6 +1,12 @@
-import { identifyName, type NameMatch } from '../names/identifyName';
+import {
+  identifyInnerName,
+  identifyName,
+  STANDALONE_WORD,
+  type NameMatch,
+} from '../names/identifyName';
 import { findNames, isFirmGap, joinSpans, type Span } from './findNames';
-import { isLinkingWord, isProse, isTranslation } from './prose';
+import { hasLinkingWord, isProse, isTranslation } from './prose';
+import { splitIntoGroups } from './splitIntoGroups';
 
 /** One name, identified or not, or one stretch of prose. */
 export interface Entry {
@@ -15,42 +21,42 @@ export interface SegmentContext {
   precedesListSeparator: boolean;
 }
 
-const MAX_WRAPPED_LINE_COUNT = 2;
+const MAX_WRAPPED_LINE_COUNT = 4;
+/** The end of a name that joins its sources with slashes: "Bacillus/Rice/Soybean Ferment". */
+const COMPOSITE_NAME_END =
+  /\s(?:ferment|filtrate|lysate|[a-z]{0,5}polymer|extract|powder|starch|water)\W{0,5}$/i;
+/** A name derived from another: "Palm Kernel Alcohol" contains no alcohol of the drying kind. */
+const DERIVATIVE_NAME =
+  /^quaternium-|\s(?:alcohol|water|vinegar|pca|dna|cetyl esters|dimethyl ether)$/i;
 /** This many names in a row are a list, wherever they stand. */
 const MIN_NAME_RUN_LENGTH = 3;
 
-/** Splits `items` before each item for which `isGroupStart` holds. */
-export function splitIntoGroups<Item>(
-  items: Item[],
-  isGroupStart: (item: Item, previous: Item) => boolean,
-): Item[][] {
-  const groups: Item[][] = [];
-  for (const item of items) {
-    const group = groups.at(-1);
-    const previous = group?.at(-1);
-    if (group && previous && !isGroupStart(item, previous)) group.push(item);
-    else groups.push([item]);
-  }
-  return groups;
+type SpanGroup = [Span, ...Span[]];
+
+function createEntry({ text, match }: Span): Entry {
+  return { text, match, isProse: !match && isProse(text) };
 }
 
-function createUnknownEntry(text: string): Entry {
-  return { text, isProse: isProse(text) };
+function joinGroup(text: string, spans: SpanGroup): Span {
+  return joinSpans(text, spans[0], spans.at(-1) ?? spans[0]);
 }
 
-function joinGroup(text: string, spans: Span[]): Span[] {
-  const [first] = spans;
-  return first ? [joinSpans(text, first, spans.at(-1) ?? first)] : [];
+/** Joins each group of `spans` into one span that keeps the match of the group's first. */
+function joinNeighbours(
+  text: string,
+  spans: Span[],
+  isContinuation: (span: Span, previous: Span) => boolean,
+): Span[] {
+  return splitIntoGroups(spans, (span, previous) => !isContinuation(span, previous)).map(
+    (group) => ({ ...joinGroup(text, group), match: group[0].match }),
+  );
 }
 
-/** Joins neighbouring unknown words, up to a break or a slash. */
-function joinUnknownWords(text: string, spans: Span[]): Span[] {
-  return splitIntoGroups(
-    spans,
-    (span, previous) => Boolean(span.match ?? previous.match) || span.gapBefore !== 'space',
-  ).flatMap((group) => (group.length === 1 ? group : joinGroup(text, group)));
+function isNextUnknownWord(span: Span, previous: Span): boolean {
+  return !span.match && !previous.match && span.gapBefore === 'space';
 }
 
+/** True when `span` repeats `previous` in another language, as in "Aqua/Water/Eau". */
 function isSynonym(span: Span, previous: Span): boolean {
   if (span.gapBefore !== 'slash' && span.gapBefore !== 'spacedSlash') return false;
   if (!span.match) return isTranslation(span.text);
@@ -61,77 +67,85 @@ function isSynonym(span: Span, previous: Span): boolean {
   return isGeneralName && first.role === second.role;
 }
 
-/** Joins "Aqua/Water/Eau" into one span that keeps the match of its first name. */
-function joinSynonyms(text: string, spans: Span[]): Span[] {
-  return splitIntoGroups(spans, (span, previous) => !isSynonym(span, previous)).flatMap((group) =>
-    joinGroup(text, group).map((span) => ({ ...span, match: group[0]?.match })),
-  );
-}
-
 /** True when the names in `runs[index]` are listed, and not mentioned by the prose around them. */
 function isListedRun(runs: Span[][], index: number, context: SegmentContext): boolean {
   const run = runs[index] ?? [];
   if (run.length >= MIN_NAME_RUN_LENGTH) return true;
   const wordBefore = runs[index - 1]?.at(-1)?.text.split(/\s/).at(-1);
   const wordAfter = runs[index + 1]?.[0]?.text.split(/\s/)[0];
-  if ([wordBefore, wordAfter].some((word) => word && isLinkingWord(word))) return false;
+  // A family pattern matches any fragment of a longer name.
+  if (run.every(({ match }) => match?.source === 'chemicalFamily')) return false;
+  // "Fragrance from essential oils" is an item when a comma comes before it.
+  if (wordBefore === undefined && context.followsListSeparator) return true;
+  if ([wordBefore, wordAfter].some((word) => word && hasLinkingWord(word))) return false;
   // English prose says "fragrance", so "parfum" comes from the list.
   if (run.some(({ text }) => /\bparfum\b/i.test(text))) return true;
-  return (
-    (wordBefore === undefined && context.followsListSeparator) ||
-    (wordAfter === undefined && context.precedesListSeparator)
+  return wordAfter === undefined && context.precedesListSeparator;
+}
+
+/** Reads prose and the names that adjoin it, as in "Linalool 200 ml Made in France". */
+function readProse(text: string, spans: Span[], context: SegmentContext): Entry[] {
+  const runs = splitIntoGroups(spans, (span, previous) => !span.match !== !previous.match);
+  const markedSpans = runs.flatMap((run, index) =>
+    isListedRun(runs, index, context) ? run : run.map((span) => ({ ...span, match: undefined })),
+  );
+  return joinNeighbours(text, markedSpans, (span, previous) => !span.match && !previous.match).map(
+    (span) => ({ text: span.text, match: span.match, isProse: !span.match }),
   );
 }
 
-/** Reads spans that no firm gap divides: names, one unknown name, or prose that may adjoin names. */
-function readPhrase(text: string, spans: Span[], context: SegmentContext): Entry[] {
-  const toEntry = (span: Span): Entry =>
-    span.match
-      ? { text: span.text, match: span.match, isProse: false }
-      : createUnknownEntry(span.text);
-  if (spans.every(({ match }) => match)) return spans.map(toEntry);
+function countSlashes(spans: Span[]): number {
+  return spans.slice(1).filter(({ gapBefore }) => /slash/i.test(gapBefore)).length;
+}
 
-  const [phrase = { text: '' }] = joinGroup(text, spans);
+/** True when `phrase` is one name, although some of `spans` are names of their own. */
+function isCompositeName(phrase: string, spans: Span[]): boolean {
+  if (spans.length === 1 || STANDALONE_WORD.test(phrase)) return false;
+  const slashCount = countSlashes(spans);
+  if (slashCount === 0)
+    return spans.length === 2 && DERIVATIVE_NAME.test(phrase) && !isProse(phrase);
+  return slashCount * 3 >= spans.length - 1 && COMPOSITE_NAME_END.test(phrase);
+}
+
+/** True when `spans` are several names, some of them unknown, whose separators are missing. */
+function isRunOfNames(spans: Span[]): boolean {
+  if (spans.map(createEntry).some((entry) => entry.isProse)) return false;
   const names = spans.filter(({ match }) => match);
-  const hasFragrance = names.some(({ match }) => match?.ingredient.role === 'fragrance');
-  const hasProse = spans.some((span) => !span.match && isProse(span.text)) && isProse(phrase.text);
-  if (!hasProse && (hasFragrance || names.length >= MIN_NAME_RUN_LENGTH)) {
-    return spans.map(toEntry);
-  }
-  // Taking "Sodium Hyaluronate" out of a longer unknown name would report another ingredient.
-  if (!isProse(phrase.text)) return [{ text: phrase.text, isProse: false }];
+  if (names.some(({ text }) => STANDALONE_WORD.test(text))) return true;
+  return names.length - countSlashes(spans) >= MIN_NAME_RUN_LENGTH;
+}
 
-  const runs = splitIntoGroups(spans, (span, previous) => !span.match !== !previous.match);
-  return runs.flatMap((run, index) =>
-    run[0]?.match && isListedRun(runs, index, context)
-      ? run.map(toEntry)
-      : joinGroup(text, run).map((span) => ({ text: span.text, isProse: true })),
-  );
+/** Reads spans that no firm gap divides. */
+function readPhrase(text: string, spans: SpanGroup, context: SegmentContext): Entry[] {
+  const phrase = joinGroup(text, spans).text;
+  if (isCompositeName(phrase, spans)) {
+    return [{ text: phrase, match: identifyName(phrase), isProse: false }];
+  }
+  if (spans.every(({ match }) => match) || isRunOfNames(spans)) return spans.map(createEntry);
+
+  const match = hasLinkingWord(phrase)
+    ? undefined
+    : (identifyName(phrase) ?? identifyInnerName(phrase));
+  if (!match && isProse(phrase)) return readProse(text, spans, context);
+  // Taking "Sodium Hyaluronate" out of a longer unknown name would report another ingredient.
+  return [{ text: phrase, match, isProse: false }];
 }
 
 /** Reads the text between two separators as names and prose, in order. */
 export function readSegment(segmentText: string, context: SegmentContext): Entry[] {
   const text = segmentText.trim();
   if (!/[\p{L}\d]/u.test(text)) return [];
-  const lineCount = text.split('\n').length;
   const isInsideList = context.followsListSeparator && context.precedesListSeparator;
-  const isLineList = lineCount > (isInsideList ? MAX_WRAPPED_LINE_COUNT : 1);
+  const isLineList = text.split('\n').length > (isInsideList ? MAX_WRAPPED_LINE_COUNT : 1);
 
-  const wholeMatch = isLineList ? undefined : identifyName(text);
-  if (wholeMatch && wholeMatch.source !== 'chemicalFamily') {
-    return [{ text, match: wholeMatch, isProse: false }];
-  }
+  // A family pattern also matches several names run together, so findNames has to weigh it.
+  const match = isLineList ? undefined : identifyName(text);
+  if (match && match.source !== 'chemicalFamily') return [{ text, match, isProse: false }];
 
-  const spans = joinSynonyms(text, joinUnknownWords(text, findNames(text, isLineList)));
-  const phrases = splitIntoGroups(spans, (span) => isFirmGap(span.gapBefore));
-  // A family name can be longer than the names that findNames tries.
-  if (
-    wholeMatch &&
-    phrases.length === 1 &&
-    !spans.every(({ match }) => match?.source === 'table')
-  ) {
-    return [{ text, match: wholeMatch, isProse: false }];
-  }
+  const spans = joinNeighbours(text, findNames(text, isLineList), isNextUnknownWord);
+  const phrases = splitIntoGroups(joinNeighbours(text, spans, isSynonym), ({ gapBefore }) =>
+    isInsideList ? gapBefore === 'break' : isFirmGap(gapBefore),
+  );
   return phrases.flatMap((phrase, index) =>
     readPhrase(text, phrase, {
       followsListSeparator: context.followsListSeparator && index === 0,

@@ -9,7 +9,7 @@ export interface Section {
 const INGREDIENTS = String.raw`(?:[il]ngr[eé]dient(?:s|es|i|en)?(?:\(s\))?|inhaltsstoffe|composition|inci)`;
 
 const HEADING_PATTERNS: Record<Exclude<SectionKind, 'preamble'>, string> = {
-  inactive: String.raw`(?:[il]n-?active|other|non-?medicinal)\s${INGREDIENTS}|inactives?(?=\s?:)`,
+  inactive: String.raw`(?:[il]n-?active|other|non-?medicinal)\s${INGREDIENTS}|inactives?(?=\s?:)|${INGREDIENTS}\sinactifs`,
   active: String.raw`(?:active|medicinal)\s${INGREDIENTS}|actives?(?=\s?:)`,
   highlights: String.raw`(?:key|hero|star|featured|highlighted)\s${INGREDIENTS}`,
   mayContain: String.raw`\(?(?:may\s(?:also\s)?contain|peut\scontenir|\+\s?/\s?-|±)\)?`,

@@ -9,15 +9,15 @@ export interface Segment {
   separator: string;
 }
 
-/** Parentheses that close soon enough to be a remark on one name, with one nested level. */
-export const REMARK = String.raw`\((?:[^()]{0,100}|[^()]{0,60}\([^()]{0,40}\)[^()]{0,60})\)`;
+/** Parentheses, nested at most once, that close soon enough to belong to one name. */
+export const REMARK = String.raw`\((?:[^()]{0,100}|[^(),\n]{0,600}|[^()]{0,60}\([^()]{0,40}\)[^()]{0,60})\)`;
 
 const SEPARATORS = [
   String.raw`\((?:and|et|&)\)`,
   String.raw`(?<!\d|\bN),|,(?!\d{1,3}\s?%|N\b)`,
   String.raw`[;:!?|\t、。•·∙⋅●○◦▪■□◆♦‣⁃・✓✔]`,
-  String.raw`(?<!\b(?:no|ext|st|spp?|var|vit|denat|c|c\.i))\.(?!\d)|\.{2,}|(?<=denat\.)(?=\s(?![(/]))`,
-  String.raw`(?<=\s)[-+](?=\s)`,
+  String.raw`(?<!\b(?:no|ext|st|spp?|var|vit|denat|c|c\.i))\.(?!\d)|\.{2,}|(?<=denat\.)(?=\s(?![(/]|SD\b))`,
+  String.raw`(?<=\s)[-+](?=\s(?!\d+\s*(?:,\s|$)))`,
   String.raw`\n\n`,
 ];
 
@@ -27,8 +27,8 @@ const REMARK_OR_SEPARATOR = new RegExp(
   'gi',
 );
 
-/** A comma between two position numbers of a chemical name, with or without a stray space. */
-const LOCANT_COMMA = /\d,\d|(?:^|\s)\d,\s\d-/;
+/** A comma between the position numbers that start a name: "1,2-Hexanediol", "1, 3-Propanediol". */
+const LOCANT_COMMA = /^\s?\d,\s?\d-/;
 const MAX_PART_LENGTH = 60;
 
 function splitAtSeparators(text: string): Segment[] {
@@ -49,7 +49,8 @@ function isTableName(text: string): boolean {
 /** True when the separator after `left` lies inside a name: "1,2-Hexanediol", "Alcohol, Denat." */
 function isSeparatorInsideName(left: Segment, right: Segment): boolean {
   const boundary = left.text.slice(-2) + left.separator + right.text.slice(0, 3);
-  if (LOCANT_COMMA.test(boundary)) return !identifyName(left.text);
+  if (LOCANT_COMMA.test(boundary)) return true;
+  if (/\d,\d/.test(boundary)) return !identifyName(left.text);
 
   const parts = [left.text, right.text];
   if (!parts.every((part) => part.length <= MAX_PART_LENGTH && /[a-z]/i.test(part))) return false;

@@ -7,6 +7,7 @@ import {
   type SkinAnswers,
 } from '@domain/profile/profile';
 import { ACTIVES, isStrongActive } from '@domain/routine/actives';
+import { isDryProne } from '@domain/routine/skinTraits';
 import { formatList } from '@domain/text/phrases';
 
 import { ROLES, type Ingredient, type RoleFacts } from '../roles';
@@ -52,7 +53,7 @@ function findDrawback(ingredient: Ingredient, profile: SkinAnswers): Effect | un
       return { rating: 'neutral', sentence: `Patch test first on ${skin}.` };
     }
   }
-  if (isDrying && listConcerns(profile).includes('dryness')) {
+  if (isDrying && isDryProne(profile)) {
     return { rating: 'bad', sentence: 'Can leave your dry skin tighter.' };
   }
   if (isClogProne(profile) && COMEDOGENIC_NAMES.has(ingredient.inciName)) {
