@@ -20,3 +20,6 @@ export function isProAt(entitlement: Entitlement, epochMs: number): boolean {
   const { isPro, expiresAt } = entitlement;
   return isPro && expiresAt !== null && Date.parse(expiresAt) > epochMs;
 }
+
+/** The reminder about a trial goes out this many days before the first charge. */
+export const TRIAL_REMINDER_LEAD_DAYS = 2;
