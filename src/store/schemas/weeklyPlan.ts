@@ -1,0 +1,19 @@
+import * as z from 'zod/mini';
+
+import { planChangeSchema } from '@domain/contracts/weeklyPlan';
+import { localDateSchema } from '@domain/time/localDate';
+
+/** The most recent weekly plan. */
+export const weeklyPlanSchema = z.nullable(
+  z.object({
+    id: z.string(),
+    weekStart: localDateSchema,
+    /** The routine version that `changes` apply to. A proposal for another version is void. */
+    routineVersion: z.int(),
+    summary: z.string(),
+    changes: z.array(planChangeSchema),
+    state: z.enum(['proposed', 'accepted', 'declined']),
+  }),
+);
+
+export type WeeklyPlan = NonNullable<z.infer<typeof weeklyPlanSchema>>;
