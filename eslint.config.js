@@ -19,7 +19,7 @@ const layerZones = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['**/lib', '**/dist', '**/.expo', '.cache', 'ios', 'android'] },
+  { ignores: ['**/lib', '**/dist', 'dev/dist-*', '**/.expo', '.cache', 'ios', 'android'] },
   expoConfig,
   { settings: { 'import/resolver': { typescript: true } } },
   {

@@ -1,0 +1,10 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+import { createDeviceFirebaseClient, createDeviceServices } from '@/services/deviceServices';
+import { readFirebaseConfig } from '@/services/firebase/firebaseConfig';
+
+const services = createDeviceServices(createDeviceFirebaseClient(readFirebaseConfig()));
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,80 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { createThemedStyles, RADIUS, SCREEN_PADDING, SPACING } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Row, Stack } from './Stack';
+import { Text } from './Text';
+
+interface SheetProps {
+  title: string;
+  /** Must unmount the sheet. */
+  onClose(): void;
+  children: ReactNode;
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.55} />
+  );
+}
+
+/** A bottom sheet that is open for as long as it is mounted. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheetModal>(null);
+  useEffect(() => sheetRef.current?.present(), []);
+  useAndroidBack(onClose);
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      onDismiss={onClose}
+      accessible={false}
+      stackBehavior="push"
+      topInset={insets.top + SPACING.sm}
+      keyboardBlurBehavior="restore"
+      enableBlurKeyboardOnGesture
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+    >
+      <BottomSheetScrollView
+        aria-modal
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
+        ]}
+      >
+        <Row gap="md">
+          <Stack isFlexible>
+            <Text role="heading" variant="subtitle">
+              {title}
+            </Text>
+          </Stack>
+          <IconButton icon="close" accessibilityLabel="Close" onPress={onClose} />
+        </Row>
+        {children}
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  background: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.card,
+  },
+  handle: { width: 40, height: 5, backgroundColor: colors.borderStrong },
+  content: { gap: SPACING.lg, paddingHorizontal: SCREEN_PADDING },
+}));

@@ -1,0 +1,66 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { format } from 'date-fns/format';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+import type { TimeOfDay } from '@domain/time/zonedTime';
+
+import { Chip } from '@/components/Chip';
+import { formatTimeOfDay } from '@/copy/dates';
+import { useTheme } from '@/theme';
+
+import type { Inputs, TimePickerProps } from './Inputs';
+
+/** The date is one on which no time zone changes to or from daylight saving. */
+function toPickerDate(time: TimeOfDay): Date {
+  return new Date(`2025-01-15T${time}:00`);
+}
+
+function IosTimePicker({
+  accessibilityLabel,
+  value,
+  isDisabled,
+  onChange,
+}: TimePickerProps): ReactElement {
+  const { scheme, colors } = useTheme();
+  return (
+    <DateTimePicker
+      mode="time"
+      display="compact"
+      accessibilityLabel={accessibilityLabel}
+      value={toPickerDate(value)}
+      disabled={isDisabled}
+      themeVariant={scheme}
+      accentColor={colors.accent}
+      onValueChange={(_event, date) => onChange(format(date, 'HH:mm'))}
+    />
+  );
+}
+
+function AndroidTimePicker({
+  accessibilityLabel,
+  value,
+  isDisabled,
+  onChange,
+}: TimePickerProps): ReactElement {
+  const openDialog = (): void =>
+    DateTimePickerAndroid.open({
+      mode: 'time',
+      value: toPickerDate(value),
+      onValueChange: (_event, date) => onChange(format(date, 'HH:mm')),
+    });
+  return (
+    <Chip
+      label={formatTimeOfDay(value)}
+      accessibilityLabel={`${accessibilityLabel}, ${formatTimeOfDay(value)}`}
+      isDisabled={isDisabled}
+      onPress={openDialog}
+    />
+  );
+}
+
+export const deviceInputs: Inputs = {
+  TimePicker: Platform.OS === 'ios' ? IosTimePicker : AndroidTimePicker,
+  SheetTextInput: BottomSheetTextInput,
+};
