@@ -1,0 +1,3 @@
+export function ComebackScreen(): null {
+  return null;
+}

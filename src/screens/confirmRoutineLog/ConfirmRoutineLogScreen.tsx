@@ -1,0 +1,3 @@
+export function ConfirmRoutineLogScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function IngredientScanScreen(): null {
+  return null;
+}

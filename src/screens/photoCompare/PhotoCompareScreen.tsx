@@ -1,0 +1,3 @@
+export function PhotoCompareScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReminderSettingsScreen(): null {
+  return null;
+}

@@ -1,0 +1,65 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, useWindowDimensions } from 'react-native';
+
+import { StepArtwork } from '@/components/artwork/StepArtwork';
+import { Card } from '@/components/Card';
+import { ScreenHeading, Section } from '@/components/Heading';
+import { Reveal } from '@/components/Reveal';
+import { StepExplanation } from '@/components/routine/StepExplanation';
+import { StepProduct } from '@/components/routine/StepProduct';
+import { Stack } from '@/components/Stack';
+import type { DailyStep } from '@/hooks/useDailyRoutine';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useRegimen } from '@/hooks/useRegimen';
+import { SCREEN_PADDING } from '@/theme';
+
+import { StepTimer } from './StepTimer';
+
+interface StepPageProps {
+  step: DailyStep;
+  stepNumber: number;
+  stepCount: number;
+}
+
+export function StepPage({ step, stepNumber, stepCount }: StepPageProps): ReactElement {
+  const { facialHair } = useRegimen().profile;
+  const artworkWidth = Math.min(
+    useWindowDimensions().width - 2 * SCREEN_PADDING,
+    useIsShortWindow() ? 220 : 330,
+  );
+  const label = `Step ${stepNumber} of ${stepCount} · ${step.title}`;
+  // Screen-reader focus stays on the Done button, so the new page has to be announced.
+  useEffect(
+    () => AccessibilityInfo.announceForAccessibility(`${label}. ${step.instruction}`),
+    [label, step.instruction],
+  );
+  return (
+    <>
+      <Reveal>
+        <Stack align="center">
+          <StepArtwork
+            stepType={step.stepType}
+            amount={step.amount}
+            facialHair={facialHair}
+            width={artworkWidth}
+          />
+        </Stack>
+      </Reveal>
+      <Reveal index={1}>
+        <ScreenHeading
+          label={label}
+          title={step.instruction}
+          trailing={<StepTimer durationSeconds={step.durationSeconds} />}
+        />
+      </Reveal>
+      <Reveal index={2}>
+        <StepExplanation step={step} />
+      </Reveal>
+      <Section title="What to use">
+        <Card variant="flat">
+          <StepProduct step={step} hasAlternatives />
+        </Card>
+      </Section>
+    </>
+  );
+}

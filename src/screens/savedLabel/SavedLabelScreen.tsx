@@ -1,0 +1,3 @@
+export function SavedLabelScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ScoreMethodScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SkinScanScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SkinScanResultScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SubscriptionCheckScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WeeklyPlanPrompt(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WeeklyPlanScreen(): null {
+  return null;
+}
