@@ -23,6 +23,10 @@ const SCORE_PER_CHARACTER: Record<Token['kind'], number> = {
   otherHeading: -Infinity,
 };
 
+/** Prose matches many shorter vocabulary words by chance, so of those only these count. */
+const MIN_SCORED_WORD_LENGTH = 5;
+const SHORT_SCORED_WORD = /^(OIL|WAX|GUM|ACID|SEED|LEAF|ROOT|PEEL|CI|PEG)$/;
+
 /** A span ends where its score falls this far below its peak: about a line of other text. */
 const MAX_SCORE_DROP = 30;
 /** A span with neither a heading nor the best score needs about six names to be a list. */
@@ -30,12 +34,18 @@ const MIN_INDEPENDENT_SCORE = 80;
 /** Translations of the heading can stand between it and the list. */
 const MAX_TOKENS_AFTER_HEADING = 8;
 
+function getScore({ kind, text }: Token): number {
+  const isChanceWord =
+    kind === 'word' && text.length < MIN_SCORED_WORD_LENGTH && !SHORT_SCORED_WORD.test(text);
+  return isChanceWord ? 0 : SCORE_PER_CHARACTER[kind] * text.length;
+}
+
 function findPositiveSpans(tokens: Token[]): Span[] {
   const spans: Span[] = [];
   let span: Span | undefined;
   let score = 0;
-  tokens.forEach(({ kind, text }, index) => {
-    score += SCORE_PER_CHARACTER[kind] * text.length;
+  tokens.forEach((token, index) => {
+    score += getScore(token);
     if (score <= 0 || (span && score < span.score - MAX_SCORE_DROP)) {
       span = undefined;
       score = 0;
@@ -43,7 +53,8 @@ function findPositiveSpans(tokens: Token[]): Span[] {
       span = { start: index, end: index + 1, score };
       spans.push(span);
     } else if (score > span.score) {
-      Object.assign(span, { end: index + 1, score });
+      span.end = index + 1;
+      span.score = score;
     }
   });
   return spans;
@@ -53,20 +64,35 @@ function isHeading({ kind }: Token): boolean {
   return kind === 'listHeading' || kind === 'otherHeading';
 }
 
-/** Returns the title of the list heading that introduces the span, if there is one. */
-function findTitle(tokens: Token[], { start }: Span): string | undefined {
-  const precedingTokens = tokens.slice(Math.max(0, start - MAX_TOKENS_AFTER_HEADING), start);
-  return LIST_TITLES.get(precedingTokens.findLast(isHeading)?.text ?? '');
+/** Returns the nearest heading among the few tokens before `span`. */
+function findHeading(tokens: Token[], { start }: Span): Token | undefined {
+  return tokens.slice(Math.max(0, start - MAX_TOKENS_AFTER_HEADING), start).findLast(isHeading);
 }
 
-/** Returns the tokens of `span`, with the unmatched text that shares its first and last lines. */
+/** True after a full stop, a colon or a line break that no comma or hyphen precedes. */
+function canStartList({ gap }: Token): boolean {
+  return /[.:]|^[^,-]*\n/.test(gap);
+}
+
+/** True after a full stop, a colon or a line break that no hyphen precedes. */
+function followsListEnd({ kind, gap }: Token): boolean {
+  const isDecimalFraction = kind === 'number' && gap === '.';
+  return !isDecimalFraction && /[.:]|^[^-]*\n/.test(gap);
+}
+
+/** Returns the tokens of `span`, with the unmatched names that adjoin it. */
 function sliceSpan(tokens: Token[], span: Span): Token[] {
-  const continuesList = (token: Token | undefined, gap: string): boolean =>
-    token !== undefined && !isHeading(token) && !/[.:\n]/.test(gap);
+  const isText = (token: Token | undefined): boolean => token !== undefined && !isHeading(token);
   let { start, end } = span;
-  while (continuesList(tokens[start - 1], tokens[start]!.gap)) start--;
-  while (continuesList(tokens[end], tokens[end - 1]!.nextGap)) end++;
-  return tokens.slice(start, end);
+  while (isText(tokens[start - 1]) && !canStartList(tokens[start]!)) start--;
+  while (isText(tokens[end]) && !followsListEnd(tokens[end]!)) end++;
+  const listTokens = tokens.slice(start, end);
+  // Text that ends in a colon before the first name is a heading in another language.
+  const firstNameIndex = listTokens.findIndex(({ kind }) => kind === 'name');
+  const colonIndex = listTokens
+    .slice(0, firstNameIndex + 1)
+    .findLastIndex(({ gap }) => gap.includes(':'));
+  return listTokens.slice(Math.max(colonIndex, 0));
 }
 
 /** Returns the parts of `tokens` that are ingredient lists, without headings, claims and codes. */
@@ -74,10 +100,12 @@ export function findLists(tokens: Token[]): TokenList[] {
   const spans = findPositiveSpans(tokens).filter(({ start, end }) =>
     tokens.slice(start, end).some(({ kind }) => kind === 'name'),
   );
-  const minScore = Math.min(MIN_INDEPENDENT_SCORE, Math.max(...spans.map(({ score }) => score)));
+  const bestScore = Math.max(...spans.map(({ score }) => score));
   return spans.flatMap((span) => {
-    const title = findTitle(tokens, span);
-    if (title === undefined && span.score < minScore) return [];
+    const heading = findHeading(tokens, span);
+    const title = heading && LIST_TITLES.get(heading.text);
+    const isOnlyCandidate = span.score === bestScore && heading === undefined;
+    if (!title && !isOnlyCandidate && span.score < MIN_INDEPENDENT_SCORE) return [];
     return { title: title ?? DEFAULT_TITLE, tokens: sliceSpan(tokens, span) };
   });
 }

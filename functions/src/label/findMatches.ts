@@ -20,12 +20,11 @@ const MAX_COST_PER_CHARACTER = {
   listHeading: 0.12,
   otherHeading: 0.06,
 };
-const MAX_COST = 4;
 /** The budget grows with the matched length, which prunes nearly every branch near the root. */
 const BUDGET_PER_CHARACTER = 0.17;
 
-/** Returns the lexicon entries that approximately match upper-case `characters` from `start`. */
-export function findMatches(characters: string, start: number): Match[] {
+/** Returns the lexicon entries within `maxCost` of upper-case `characters` from index `start`. */
+export function findMatches(characters: string, start: number, maxCost: number): Match[] {
   const matches: Match[] = [];
 
   function visitNode(node: TrieNode, depth: number, index: number, editCost: number): void {
@@ -34,7 +33,7 @@ export function findMatches(characters: string, start: number): Match[] {
       matches.push({ entry, end: index, editCost });
     }
     const budget =
-      Math.min(SUBSTITUTION_COST + BUDGET_PER_CHARACTER * (index - start), MAX_COST) - editCost;
+      Math.min(SUBSTITUTION_COST + BUDGET_PER_CHARACTER * (index - start), maxCost) - editCost;
     const code = index < characters.length ? characters.charCodeAt(index) : undefined;
     const nextCode = characters.charCodeAt(index + 1);
     for (const child of node.children) {

@@ -4,8 +4,9 @@ import type { Token } from './segmentText';
 const ABBREVIATION_PATTERN =
   /^([^AEIOUY]+|PEG|CI|[HE]?EDTA|[ABP]HA|PCA|[MD]EA|MIPA|[VM]A|AP|AS|EO[PS]?|SE|AMP|[DR]NA)$/;
 
-/** A shorter unmatched span that touches a word is more likely a part of that word. */
-const MIN_UNMATCHED_WORD_LENGTH = 5;
+/** A shorter token that touches another is more likely a part of one word, unless it is listed. */
+const MIN_SEPARATE_WORD_LENGTH = 6;
+const SHORT_SEPARATE_WORD = /^(OIL|WAX|GUM|ACID|SEED|LEAF|ROOT|PEEL|FRUIT|JUICE)$/;
 
 function toTitleCase(text: string): string {
   return text
@@ -16,7 +17,8 @@ function toTitleCase(text: string): string {
 }
 
 function isWordPart({ kind, text }: Token): boolean {
-  return kind === 'number' || (kind === 'unmatched' && text.length < MIN_UNMATCHED_WORD_LENGTH);
+  if (kind === 'name' || SHORT_SEPARATE_WORD.test(text)) return false;
+  return kind === 'number' || text.length < MIN_SEPARATE_WORD_LENGTH;
 }
 
 function formatGap(previous: Token, token: Token): string {

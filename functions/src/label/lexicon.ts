@@ -20,7 +20,7 @@ export interface TrieNode {
 
 const NGRAM_LENGTH = 5;
 
-export function toAlphanumeric(text: string): string {
+function toAlphanumeric(text: string): string {
   return text.toUpperCase().replace(/[^A-Z0-9]/g, '');
 }
 

@@ -2,6 +2,7 @@ import { getCenterY, getLineWidth, type TextLine } from './textLine';
 
 // These distances are multiples of a line's height.
 const MAX_ROW_OFFSET = 0.45;
+const MIN_OVERLAP = 1;
 const MAX_LINE_SPACING = 2.2;
 const MAX_HEIGHT_GROWTH = Number(process.env.HG ?? 1.8);
 
@@ -29,7 +30,7 @@ function isSameRow(a: TextLine, b: TextLine): boolean {
 export function findAdjacentLines(line: TextLine, lines: TextLine[]): TextLine[] {
   return lines.filter(
     (other) =>
-      getOverlapWidth(line, other) > 0 &&
+      getOverlapWidth(line, other) > MIN_OVERLAP * line.height &&
       !isSameRow(line, other) &&
       Math.abs(getVerticalOffset(line, other)) < MAX_LINE_SPACING * line.height,
   );

@@ -1,7 +1,8 @@
 import { decodeCtc, type Reading } from './decodeCtc';
 import type { GrayImage } from './grayImage';
+import { getListLikeness } from './lexicon';
 import type { OcrModels } from './models';
-import { sampleStrip } from './sampleStrip';
+import { sampleStrip, STRIP_HEIGHT } from './sampleStrip';
 import { cropLine, getLineWidth, type TextLine } from './textLine';
 
 export interface LineReading extends Reading {
@@ -17,6 +18,14 @@ const EXCERPT_STRETCH = Number(process.env.ES ?? 1.2);
 const CHARACTER_WIDTH = Number(process.env.CW ?? 19);
 const MIN_STRETCH = 0.8;
 const MAX_STRETCH = 3;
+const RELIABLE_CONFIDENCE = Number(process.env.RC ?? 0.9);
+const RETRY_STRETCH_FACTOR = 1.5;
+
+const MIN_LINE_LIKENESS = 0.25;
+
+export function isListLine(text: string): boolean {
+  return getListLikeness(text) >= MIN_LINE_LIKENESS;
+}
 
 async function readStretchedLine(
   models: OcrModels,
@@ -39,14 +48,22 @@ export function readExcerpt(
   return readStretchedLine(models, image, cropLine(line, EXCERPT_ASPECT_RATIO), EXCERPT_STRETCH);
 }
 
-/** Reads all of `line`, stretched so that type of `characterAspectRatio` gets an ideal width. */
-export function readLine(
+/**
+ * Reads all of `line`, stretched so that type of `characterAspectRatio` gets CHARACTER_WIDTH.
+ * A doubtful reading of a list line is repeated with a wider, more costly strip.
+ */
+export async function readLine(
   models: OcrModels,
   image: GrayImage,
   line: TextLine,
   characterAspectRatio: number,
 ): Promise<LineReading> {
-  const stretch = CHARACTER_WIDTH / (48 * characterAspectRatio);
-  const boundedStretch = Math.min(Math.max(stretch, MIN_STRETCH), MAX_STRETCH);
-  return readStretchedLine(models, image, line, boundedStretch);
+  const idealStretch = CHARACTER_WIDTH / (STRIP_HEIGHT * characterAspectRatio);
+  const stretch = Math.min(Math.max(idealStretch, MIN_STRETCH), MAX_STRETCH);
+  const reading = await readStretchedLine(models, image, line, stretch);
+  if (reading.confidence >= RELIABLE_CONFIDENCE || !isListLine(reading.text)) return reading;
+  const widerReading = await readStretchedLine(models, image, line, stretch * RETRY_STRETCH_FACTOR);
+  return getListLikeness(widerReading.text) >= getListLikeness(reading.text)
+    ? widerReading
+    : reading;
 }

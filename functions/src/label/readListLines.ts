@@ -1,6 +1,6 @@
 import { getListLikeness } from './lexicon';
 import { findAdjacentLines, isAbove, sortInReadingOrder } from './lineLayout';
-import { readExcerpt, readLine } from './lineReader';
+import { isListLine, readExcerpt, readLine } from './lineReader';
 import type { OcrModels } from './models';
 import type { Page } from './orientPage';
 import { getLineWidth, type TextLine } from './textLine';
@@ -9,7 +9,6 @@ import { getLineWidth, type TextLine } from './textLine';
 type Block = Map<TextLine, string>;
 
 const MIN_EXCERPT_LIKENESS = 0.4;
-const MIN_LINE_LIKENESS = 0.25;
 /** A shorter line is too short to tell an ingredient from other text. */
 const MIN_SEED_ASPECT_RATIO = 2;
 /** The first pass samples every third line, which meets any list of three lines or more. */
@@ -48,14 +47,14 @@ async function readBlock(models: OcrModels, page: Page, seed: TextLine): Promise
     const medianAspectRatio = aspectRatios.sort((a, b) => a - b)[(aspectRatios.length - 1) >> 1]!;
     const reading = await readLine(models, page.image, line, medianAspectRatio);
     block.set(line, reading.text);
-    const isListLine = getListLikeness(reading.text) >= MIN_LINE_LIKENESS;
-    if (isListLine) aspectRatios.push(reading.characterAspectRatio);
+    const isInList = isListLine(reading.text);
+    if (isInList) aspectRatios.push(reading.characterAspectRatio);
 
     for (const neighbor of findAdjacentLines(line, page.lines)) {
       if (queue.has(neighbor)) continue;
       if (OPENING_HEADING.test(reading.text) && isAbove(neighbor, line)) continue;
       // Glare can make one line unreadable, so an excerpt checks whether the list goes on past it.
-      if (isListLine || (await sampleLine(models, page, neighbor))) queue.add(neighbor);
+      if (isInList || (await sampleLine(models, page, neighbor))) queue.add(neighbor);
     }
   }
   return block;

@@ -1,7 +1,7 @@
 import type { GrayImage } from './grayImage';
 import { getCenterY, getLineWidth, type TextLine } from './textLine';
 
-const STRIP_HEIGHT = 48;
+export const STRIP_HEIGHT = 48;
 const MIN_STRIP_WIDTH = 16;
 /** Bounds the recogniser's time and memory for one line. */
 const MAX_STRIP_WIDTH = 2400;

@@ -29,12 +29,15 @@ interface Step {
 // made of exact words is never corrected into a similar known name.
 const TOKEN_COST = 0.2;
 const RARITY_COST = 0.1;
-const MISSING_SPACE_COST = Number(process.env.MS ?? 0.5);
-const EXTRA_SPACE_COST = 0.1;
-const EXTRA_PUNCTUATION_COST = 1;
-const UNMATCHED_COST = Number(process.env.UC ?? 0.8);
-const UNMATCHED_CHARACTER_COST = Number(process.env.UCC ?? 0.25);
+const MISSING_SPACE_COST = Number(process.env.MS ?? 0.8);
+const MISSING_SEPARATOR_COST = Number(process.env.MSC ?? 0.5);
+const EXTRA_SPACE_COST = Number(process.env.XS ?? 0.5);
+const EXTRA_FULL_STOP_COST = 0.15;
+const EXTRA_PUNCTUATION_COST = 1.2;
+const UNMATCHED_COST = Number(process.env.UC ?? 0.5);
+const UNMATCHED_CHARACTER_COST = Number(process.env.UCC ?? 0.28);
 
+const MAX_EDIT_COST = 4;
 const MAX_UNMATCHED_LENGTH = 40;
 
 function toCharacterStream(text: string): CharacterStream {
@@ -48,17 +51,49 @@ function countMatches(text: string, pattern: RegExp): number {
 
 /** Prices the spaces and punctuation that the text has inside `match` and its entry lacks. */
 function getInnerGapCost({ gaps }: CharacterStream, start: number, match: Match): number {
-  const innerGaps = gaps.slice(start + 1, match.end).join('');
+  const innerGaps = gaps
+    .slice(start + 1, match.end)
+    .join('')
+    .replace(/-?\n/g, '');
+  if (innerGaps === '') return 0;
   const countExtra = (pattern: RegExp): number =>
     Math.max(0, countMatches(innerGaps, pattern) - countMatches(match.entry.spelling, pattern));
-  return EXTRA_SPACE_COST * countExtra(/ +/g) + EXTRA_PUNCTUATION_COST * countExtra(/[,.;:()/]/g);
+  return (
+    EXTRA_SPACE_COST * countExtra(/[ -]+/g) +
+    EXTRA_FULL_STOP_COST * countExtra(/\./g) +
+    EXTRA_PUNCTUATION_COST * countExtra(/[,;:()/]/g)
+  );
+}
+
+function hasGapAt({ characters, gaps }: CharacterStream, index: number): boolean {
+  return index === 0 || index === characters.length || gaps[index] !== '';
+}
+
+function hasSeparatorAt({ characters, gaps }: CharacterStream, index: number): boolean {
+  return index === 0 || index === characters.length || /[^ -]/.test(gaps[index]!);
+}
+
+/**
+ * Prices the edits of `match`. A part of a longer word is never corrected, and a name that is not
+ * between separators may be a part of a longer name.
+ */
+function getCorrectionCost(stream: CharacterStream, start: number, match: Match): number {
+  const { entry, end, editCost } = match;
+  if (editCost === 0) return 0;
+  if (entry.kind === 'name') {
+    const openEndCount = [start, end].filter((index) => !hasSeparatorAt(stream, index)).length;
+    return editCost + MISSING_SEPARATOR_COST * openEndCount;
+  }
+  const isWholeWord = hasGapAt(stream, start) && hasGapAt(stream, end);
+  return isWholeWord || entry.kind === 'listHeading' ? editCost : Infinity;
 }
 
 /** Prices a token boundary before `index`. A number is never split. */
-function getBoundaryCost({ characters, gaps }: CharacterStream, index: number): number {
-  if (index === 0 || gaps[index] !== '') return 0;
-  const digitCount = countMatches(characters.slice(index - 1, index + 1), /\d/g);
-  return [MISSING_SPACE_COST, 0, Infinity][digitCount]!;
+function getBoundaryCost(stream: CharacterStream, index: number): number {
+  if (hasGapAt(stream, index)) return 0;
+  const digitCount = countMatches(stream.characters.slice(index - 1, index + 1), /\d/g);
+  if (digitCount === 2) return Infinity;
+  return digitCount === 1 ? 0 : MISSING_SPACE_COST;
 }
 
 /** Finds the cheapest segmentation by dynamic programming. `steps[end]` ends at index `end`. */
@@ -76,10 +111,13 @@ function findCheapestSteps(stream: CharacterStream): Step[] {
       }
     };
 
-    for (const match of findMatches(upperCase, start)) {
+    // Approximate search is costly, and a misspelt name rarely starts in the middle of a word.
+    const mayStartName = hasGapAt(stream, start) || steps[start]!.kind === 'name';
+    for (const match of findMatches(upperCase, start, mayStartName ? MAX_EDIT_COST : 0)) {
       const { kind, spelling, rarity } = match.entry;
       const gapCost = getInnerGapCost(stream, start, match);
-      const cost = TOKEN_COST + RARITY_COST * rarity + match.editCost + gapCost;
+      const cost =
+        TOKEN_COST + RARITY_COST * rarity + getCorrectionCost(stream, start, match) + gapCost;
       offerStep(match.end, cost, kind, spelling);
     }
 
@@ -97,7 +135,7 @@ function findCheapestSteps(stream: CharacterStream): Step[] {
 /** Restores the prefix and digits of colour index numbers, such as "Cl 7789l" and "C177891". */
 function repairColorIndexes(text: string): string {
   return text.replace(
-    /[C(][Il1]\s?(\d[\dOIl]{4})(?!\d)/g,
+    /(?:[C(][Il1]{1,2}|\b[CIl])\s?(\d[\dOIl]{4})(?!\d)/g,
     (_, digits: string) => `CI ${digits.replace(/O/g, '0').replace(/[Il]/g, '1')}`,
   );
 }
