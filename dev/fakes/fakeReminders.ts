@@ -16,6 +16,7 @@ export function createFakeReminders(): FakeReminders {
   const reminders: FakeReminders = addFakePermission<Omit<FakeReminders, keyof FakePermission>>({
     scheduled,
     launchUrl: null,
+    listScheduledIds: async () => [...scheduled.keys()],
     schedule: async (epochMs, id, content) => void scheduled.set(id, { ...content, epochMs }),
     cancel: async (id) => void scheduled.delete(id),
     cancelAll: async () => scheduled.clear(),

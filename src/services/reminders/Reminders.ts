@@ -10,8 +10,11 @@ export interface ReminderContent {
 export interface Reminders {
   getPermissionStatus(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
+  /** Resolves to the identifiers of the reminders that have not been delivered yet. */
+  listScheduledIds(): Promise<string[]>;
   /** Schedules a one-shot reminder, replacing any that has the same `id`. */
   schedule(epochMs: number, id: string, content: ReminderContent): Promise<void>;
+  /** Cancels the reminder, or dismisses it if it has been delivered. */
   cancel(id: string): Promise<void>;
   /** Cancels every scheduled reminder and dismisses the delivered ones. */
   cancelAll(): Promise<void>;
