@@ -3,7 +3,7 @@ import type { ComponentType, Ref } from 'react';
 import type { PermissionStatus } from '../permission';
 
 export interface CameraHandle {
-  /** Resolves to the URI of a temporary file. */
+  /** Resolves to the URI of a temporary file. Call it only after `onReady`. */
   takePhoto(): Promise<string>;
 }
 
@@ -11,6 +11,9 @@ export interface CameraPreviewProps {
   ref: Ref<CameraHandle>;
   facing: 'front' | 'back';
   isTorchOn?: boolean;
+  onReady(): void;
+  /** Called when the camera cannot start, for example while another app is using it. */
+  onError(): void;
 }
 
 export interface Camera {

@@ -1,6 +1,10 @@
 import * as z from 'zod/mini';
 
-import { skinAnalysisSchema, type ScanSummary } from '@domain/contracts/analyzeSkin';
+import {
+  skinAnalysisSchema,
+  type ScanSummary,
+  type SkinAnalysis,
+} from '@domain/contracts/analyzeSkin';
 import { localDateSchema } from '@domain/time/localDate';
 
 /** Partitioned by the month of `date`, in the order taken. */
@@ -11,11 +15,26 @@ export const skinScanSchema = z.object({
   status: z.enum(['pending', 'done', 'failed']),
   /** Set when `status` is done. */
   analysis: z.nullable(skinAnalysisSchema),
+  /** Without `isProgressPhoto`, it refers to an upload that has yet to be deleted. */
   photoRef: z.nullable(z.string()),
   isProgressPhoto: z.boolean(),
 });
 
 export type SkinScan = z.infer<typeof skinScanSchema>;
+export type FinishedScan = SkinScan & { analysis: SkinAnalysis };
+export type PhotoScan = FinishedScan & { photoRef: string };
+
+export function isFinished(scan: SkinScan): scan is FinishedScan {
+  return scan.analysis !== null;
+}
+
+export function hasProgressPhoto(scan: SkinScan): scan is PhotoScan {
+  return isFinished(scan) && scan.isProgressPhoto && scan.photoRef !== null;
+}
+
+export function getSkinAwardKey(scan: SkinScan): string {
+  return `skin:${scan.id}`;
+}
 
 /** Returns the finished ones among `scans`, without their photos and recommendations. */
 export function listScanSummaries(scans: readonly SkinScan[]): ScanSummary[] {

@@ -1,0 +1,3 @@
+export function PhotoTimeline(): null {
+  return null;
+}
