@@ -51,7 +51,13 @@ export function SegmentedControl<Value>({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  track: { padding: 3, borderRadius: RADIUS.pill, backgroundColor: colors.inset },
+  track: {
+    padding: 2,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.inset,
+  },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

@@ -33,11 +33,15 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
   useEffect(() => sheetRef.current?.present(), []);
+  // The library reports a dismissal after an unmount too, when another sheet may be open.
+  const handleDismiss = (): void => {
+    if (sheetRef.current) onClose();
+  };
   useAndroidBack(onClose);
   return (
     <BottomSheetModal
       ref={sheetRef}
-      onDismiss={onClose}
+      onDismiss={handleDismiss}
       accessible={false}
       stackBehavior="push"
       topInset={insets.top + SPACING.sm}

@@ -6,9 +6,9 @@ import { BUDGETS, type Budget } from '@domain/profile/profile';
 import { OptionList, type OptionDetails } from './OptionList';
 
 const BUDGET_DETAILS: Record<Budget, OptionDetails> = {
-  low: { icon: 'pricetag-outline', description: 'Under $15 a product. Basics that work.' },
-  mid: { icon: 'wallet-outline', description: '$15 to $35 a product. More choice.' },
-  high: { icon: 'diamond-outline', description: 'Over $35 a product. Nicer textures.' },
+  low: { icon: 'pricetag-outline', description: 'Under $15 a product' },
+  mid: { icon: 'wallet-outline', description: '$15 to $35 a product' },
+  high: { icon: 'diamond-outline', description: 'Over $35 a product' },
 };
 
 export function BudgetPicker(props: {

@@ -63,7 +63,7 @@ export function AlternativePicks({ step }: { step: RoutineStep }): ReactElement 
 export function LockedPick({ step }: { step: RoutineStep }): ReactElement {
   const styles = useStyles();
   const { runWithPro } = useProAccess();
-  const label = `See the ${step.stepType} we picked for you`;
+  const label = `See your ${step.stepType} pick`;
   return (
     <Touchable
       accessibilityLabel={`${label}. Part of Pro`}

@@ -44,10 +44,10 @@ export function StepExplanation({ step }: { step: RoutineStep }): ReactElement {
   return (
     <Stack gap="xl">
       <Section title="Why it's here">
-        <Text>{step.why}</Text>
+        <Text variant="callout">{step.why}</Text>
       </Section>
       <Section title="What it does">
-        <Text>{step.what}</Text>
+        <Text variant="callout">{step.what}</Text>
       </Section>
       <Section title="How to use it">
         {step.how.split('\n').map((paragraph) => (

@@ -31,7 +31,7 @@ export function StepIcon({ step, size, mark, isDimmed }: StepIconProps): ReactEl
       </View>
       {mark && (
         <View style={[styles.mark, styles[MARKS[mark].fill]]}>
-          <Icon name={MARKS[mark].icon} size={12} color="onAccent" />
+          <Icon name={MARKS[mark].icon} size={11} color="onAccent" />
         </View>
       )}
     </View>
@@ -44,9 +44,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     position: 'absolute',
     top: -5,
     right: -5,
-    width: 20,
-    height: 20,
-    borderRadius: 10,
+    width: 18,
+    height: 18,
+    borderRadius: 9,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -31,6 +31,6 @@ export const QUESTIONS = [
   {
     id: 'reminder',
     title: 'When are you at the sink?',
-    reason: "We'll nudge you then, unless you've already done it.",
+    reason: "We'll remind you then, unless it's done.",
   },
 ] as const satisfies readonly Question[];

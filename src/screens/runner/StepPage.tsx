@@ -10,6 +10,8 @@ import { StepProduct } from '@/components/routine/StepProduct';
 import { Stack } from '@/components/Stack';
 import type { DailyStep } from '@/hooks/useDailyRoutine';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
+import { useOwnProductLookup } from '@/hooks/useOwnProductLookup';
+import { useIsPro } from '@/hooks/useProAccess';
 import { useRegimen } from '@/hooks/useRegimen';
 import { SCREEN_PADDING } from '@/theme';
 
@@ -25,8 +27,10 @@ export function StepPage({ step, stepNumber, stepCount }: StepPageProps): ReactE
   const { facialHair } = useRegimen().profile;
   const artworkWidth = Math.min(
     useWindowDimensions().width - 2 * SCREEN_PADDING,
-    useIsShortWindow() ? 220 : 330,
+    useIsShortWindow() ? 200 : 290,
   );
+  const [pick] = useIsPro() ? step.picks : [];
+  const productName = useOwnProductLookup()(step) ?? (pick && `${pick.brand} ${pick.name}`);
   const label = `Step ${stepNumber} of ${stepCount} · ${step.title}`;
   // Screen-reader focus stays on the Done button, so the new page has to be announced.
   useEffect(
@@ -34,7 +38,7 @@ export function StepPage({ step, stepNumber, stepCount }: StepPageProps): ReactE
     [label, step.instruction],
   );
   return (
-    <>
+    <Stack gap="xl">
       <Reveal>
         <Stack align="center">
           <StepArtwork
@@ -49,6 +53,7 @@ export function StepPage({ step, stepNumber, stepCount }: StepPageProps): ReactE
         <ScreenHeading
           label={label}
           title={step.instruction}
+          description={productName}
           trailing={<StepTimer durationSeconds={step.durationSeconds} />}
         />
       </Reveal>
@@ -60,6 +65,6 @@ export function StepPage({ step, stepNumber, stepCount }: StepPageProps): ReactE
           <StepProduct step={step} hasAlternatives />
         </Card>
       </Section>
-    </>
+    </Stack>
   );
 }

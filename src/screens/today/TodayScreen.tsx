@@ -12,6 +12,7 @@ import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { StreakCard } from '@/components/StreakCard';
 import { formatDate } from '@/copy/dates';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useCompletedPeriods } from '@/hooks/useProgress';
 import { useNow, useToday } from '@/providers/NowProvider';
 
@@ -19,6 +20,7 @@ import { CheckInPrompt } from './CheckInPrompt';
 import { getGreeting } from './greeting';
 import { RoutineCard } from './RoutineCard';
 import { TodayNotices } from './TodayNotices';
+import { TomorrowCard } from './TomorrowCard';
 import { WeeklyPlanPrompt } from './WeeklyPlanPrompt';
 
 export function TodayScreen(): ReactElement {
@@ -27,6 +29,13 @@ export function TodayScreen(): ReactElement {
   const { time } = getWallClock(useNow());
   const completedPeriods = useCompletedPeriods(today);
   const duePeriod = getDuePeriod(time, completedPeriods);
+  // On a small phone the streak moves down, so that the start button is visible at launch.
+  const isShortWindow = useIsShortWindow();
+  const streakCard = (
+    <Reveal>
+      <StreakCard />
+    </Reveal>
+  );
   return (
     <Screen>
       <Stack gap="xl">
@@ -43,14 +52,14 @@ export function TodayScreen(): ReactElement {
         />
         <Stack gap="md">
           <TodayNotices />
-          <Reveal>
-            <StreakCard />
-          </Reveal>
+          {!isShortWindow && streakCard}
+          {duePeriod === null && <TomorrowCard today={today} />}
           {PERIODS.map((period, index) => (
             <Reveal key={period} index={index + 1}>
               <RoutineCard period={period} date={today} isDue={period === duePeriod} />
             </Reveal>
           ))}
+          {isShortWindow && streakCard}
           <WeeklyPlanPrompt />
           <CheckInPrompt />
         </Stack>
