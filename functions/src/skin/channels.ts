@@ -24,10 +24,28 @@ export function convertLogToLinear(logValue: number): number {
   return Math.exp(SRGB_EXPONENT * logValue);
 }
 
-const LOG_BY_CODE = Float32Array.from({ length: 256 }, (_, code) => convertCodeToLog(code));
+const CODES = Float32Array.from({ length: 256 }, (_, code) => code);
+const LOG_BY_CODE = CODES.map(convertCodeToLog);
+
+/** Returns channel `channelIndex` of `image`, with each code value looked up in `valueByCode`. */
+function readChannel(image: RgbImage, channelIndex: number, valueByCode: Float32Array): Plane {
+  const plane = createPlane(image);
+  const { values } = plane;
+  for (let index = 0; index < values.length; index++) {
+    values[index] = valueByCode[image.data[3 * index + channelIndex]!]!;
+  }
+  return plane;
+}
 
 export function readLogChannels(image: RgbImage): LogChannels {
-  const readChannel = (channelIndex: number): Plane =>
-    createPlane(image, (index) => LOG_BY_CODE[image.data[3 * index + channelIndex]!]!);
-  return { red: readChannel(0), green: readChannel(1), blue: readChannel(2) };
+  return {
+    red: readChannel(image, 0, LOG_BY_CODE),
+    green: readChannel(image, 1, LOG_BY_CODE),
+    blue: readChannel(image, 2, LOG_BY_CODE),
+  };
+}
+
+/** Returns the green code values, from 0 to 255. */
+export function readBrightness(image: RgbImage): Plane {
+  return readChannel(image, 1, CODES);
 }

@@ -1,5 +1,6 @@
 import type { RejectionReason } from '@domain/contracts/analyzeSkin';
 
+import { readBrightness } from './channels';
 import type { FaceCrop } from './cropFace';
 import { blurPlane } from './filters';
 import {
@@ -11,18 +12,20 @@ import {
   type Point,
 } from './landmarks';
 import type { RgbImage } from './photo';
-import { computeMean, computeQuantile, createPlane, type Plane } from './plane';
+import { computeMean, computeQuantile, type Plane } from './plane';
 import { drawRegion } from './regions';
 
-const MIN_EYE_SPAN_PIXELS = 120;
+const MIN_EYE_SPAN_PIXELS = 140;
 /** A second face below this fraction of the eye span of the first is in the background. */
 const MIN_SECOND_FACE_SIZE_RATIO = 0.5;
 const MAX_YAW_OFFSET = 0.3;
 const MAX_PITCH_OFFSET = 0.2;
 /** The position of the nose tip between forehead and chin on a level head. */
-const LEVEL_NOSE_POSITION = 0.57;
-const MIN_EYE_BRIGHTNESS = 70;
-const MIN_SHARPNESS = 0.58;
+const LEVEL_NOSE_POSITION = 0.55;
+/** An 8-bit green value, which the brightest 2% of the eye pixels must reach. */
+const MIN_EYE_BRIGHTNESS = 75;
+const SHARPNESS_SIGMA = 1.5;
+const MIN_SHARPNESS = 2.5;
 
 /** The position of the nose tip along `axis`: 0 at landmark `startIndex` and 1 at `endIndex`. */
 function getNosePosition(
@@ -71,28 +74,25 @@ export function checkFraming(
 }
 
 /**
- * The fraction of the edge energy that a further blur removes, in the direction where it is least.
- * It is independent of contrast, and the minimum over directions detects motion blur.
+ * The factor by which a further blur lowers the edge energy: near 1 for a photo that is already
+ * blurred, whatever its contrast. The minimum over four directions also detects motion blur.
  */
 function measureSharpness(brightness: Plane, weights: Plane): number {
-  const fine = blurPlane(brightness, 0.8);
-  const coarse = blurPlane(brightness, 2.5);
+  const blurred = blurPlane(brightness, SHARPNESS_SIGMA);
   const measureEdgeEnergy = ({ values }: Plane, offset: number): number =>
-    computeMean(
-      weights,
-      (index) => ((values[index + offset] ?? values[index]!) - values[index]!) ** 2,
-    );
+    computeMean(weights, (index) => (values.at(index - offset)! - values[index]!) ** 2);
   const { width } = brightness;
-  const ratios = [1, width - 1, width, width + 1].map(
-    (offset) => measureEdgeEnergy(coarse, offset) / measureEdgeEnergy(fine, offset),
+  return Math.min(
+    ...[1, width - 1, width, width + 1].map(
+      (offset) => measureEdgeEnergy(brightness, offset) / measureEdgeEnergy(blurred, offset),
+    ),
   );
-  return 1 - Math.max(...ratios);
 }
 
 /** Checks exposure and focus on the eyes, whose whites and edges do not depend on the skin. */
 export function checkImageQuality({ image, landmarks }: FaceCrop): RejectionReason | null {
   const eyes = drawRegion(image, landmarks, 'eyes');
-  const brightness = createPlane(image, (index) => image.data[3 * index + 1]!);
+  const brightness = readBrightness(image);
   const eyeBrightness = computeQuantile(eyes, 0.98, (index) => brightness.values[index]!);
   if (eyeBrightness < MIN_EYE_BRIGHTNESS) return 'tooDark';
   return measureSharpness(brightness, eyes) >= MIN_SHARPNESS ? null : 'blurred';

@@ -4,7 +4,7 @@ import {
   type VisibleConcern,
 } from '@domain/contracts/analyzeSkin';
 
-import type { RegionMeasurement } from './measureSkin';
+import type { RegionMeasurement } from './measureRegions';
 
 type ConcernType = VisibleConcern['type'];
 
@@ -17,12 +17,12 @@ interface ConcernScale {
 const BLEMISH_REGIONS: readonly FaceRegion[] = ['forehead', 'nose', 'cheeks', 'chin'];
 
 const CONCERN_SCALES: Record<ConcernType, ConcernScale> = {
-  dryness: { regions: ['forehead', 'cheeks'], thresholds: [0.0042, 0.006, 0.008] },
+  dryness: { regions: ['forehead', 'cheeks'], thresholds: [0.0048, 0.0068, 0.009] },
   oiliness: { regions: ['forehead', 'nose'], thresholds: [0.045, 0.06, 0.08] },
-  acne: { regions: BLEMISH_REGIONS, thresholds: [0.003, 0.01, 0.025] },
+  acne: { regions: BLEMISH_REGIONS, thresholds: [0.0025, 0.01, 0.025] },
   darkSpots: { regions: BLEMISH_REGIONS, thresholds: [0.003, 0.01, 0.025] },
   redness: { regions: BLEMISH_REGIONS, thresholds: [0.009, 0.016, 0.028] },
-  wrinkles: { regions: ['forehead', 'cheeks', 'eyeArea'], thresholds: [0.0034, 0.0046, 0.0064] },
+  wrinkles: { regions: ['forehead', 'cheeks', 'eyeArea'], thresholds: [0.003, 0.0042, 0.0058] },
 };
 
 /** A region with fewer bare pixels, about 1 square centimetre, is too small to name. */

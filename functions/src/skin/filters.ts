@@ -1,4 +1,4 @@
-import { createPlane, type Plane } from './plane';
+import { copyPlane, type Plane } from './plane';
 
 type FeedbackCoefficients = readonly [number, number, number];
 
@@ -37,9 +37,8 @@ function filterLine(
 }
 
 /** A Gaussian blur in floating point. Skin contrast is too low for the 8-bit blur of sharp. */
-export function blurPlane(plane: Plane, sigma: number): Plane {
-  const { width, height } = plane;
-  const values = plane.values.slice();
+export function blurInPlace(plane: Plane, sigma: number): Plane {
+  const { width, height, values } = plane;
   const coefficients = getFeedbackCoefficients(sigma);
   for (let y = 0; y < height; y++) {
     filterLine(values, y * width, 1, width, coefficients);
@@ -49,7 +48,11 @@ export function blurPlane(plane: Plane, sigma: number): Plane {
     filterLine(values, x, width, height, coefficients);
     filterLine(values, (height - 1) * width + x, -width, height, coefficients);
   }
-  return { width, height, values };
+  return plane;
+}
+
+export function blurPlane(plane: Plane, sigma: number): Plane {
+  return blurInPlace(copyPlane(plane), sigma);
 }
 
 /** The Hessian as its isotropic part and the two components of its directional part. */
@@ -57,6 +60,11 @@ interface Curvature {
   mean: Float32Array;
   axial: Float32Array;
   diagonal: Float32Array;
+}
+
+/** Math.hypot is several times slower in V8. */
+function computeLength(x: number, y: number): number {
+  return Math.sqrt(x * x + y * y);
 }
 
 function computeCurvature({ width, height, values }: Plane, radius: number): Curvature {
@@ -86,9 +94,11 @@ function computeCurvature({ width, height, values }: Plane, radius: number): Cur
  */
 export function detectDarkBlobs(plane: Plane, radius: number): Plane {
   const { mean, axial, diagonal } = computeCurvature(plane, radius);
-  return createPlane(plane, (index) =>
-    Math.max(0, mean[index]! - Math.sqrt(axial[index]! ** 2 + diagonal[index]! ** 2)),
-  );
+  for (let index = 0; index < mean.length; index++) {
+    const directional = computeLength(axial[index]!, diagonal[index]!);
+    mean[index] = Math.max(0, mean[index]! - directional);
+  }
+  return { ...plane, values: mean };
 }
 
 /**
@@ -97,14 +107,15 @@ export function detectDarkBlobs(plane: Plane, radius: number): Plane {
  */
 export function detectDarkLines(plane: Plane, radius: number): Plane {
   const { mean, axial, diagonal } = computeCurvature(plane, radius);
-  const averageOrientation = (component: Float32Array): Float32Array =>
-    blurPlane(
-      createPlane(plane, (index) => component[index]! * Math.max(0, mean[index]!)),
-      1.5 * radius,
-    ).values;
-  const axialMean = averageOrientation(axial);
-  const diagonalMean = averageOrientation(diagonal);
-  return createPlane(plane, (index) =>
-    Math.sqrt(Math.sqrt(axialMean[index]! ** 2 + diagonalMean[index]! ** 2)),
-  );
+  for (let index = 0; index < mean.length; index++) {
+    const depth = Math.max(0, mean[index]!);
+    axial[index]! *= depth;
+    diagonal[index]! *= depth;
+  }
+  blurInPlace({ ...plane, values: axial }, 1.5 * radius);
+  blurInPlace({ ...plane, values: diagonal }, 1.5 * radius);
+  for (let index = 0; index < mean.length; index++) {
+    mean[index] = Math.sqrt(computeLength(axial[index]!, diagonal[index]!));
+  }
+  return { ...plane, values: mean };
 }

@@ -1,6 +1,13 @@
 import { convertLogToLinear } from './channels';
 import type { Point } from './landmarks';
-import { computeMean, computeQuantile, computeRamp, createPlane, type Plane } from './plane';
+import {
+  applyRamp,
+  computeMean,
+  computeQuantile,
+  copyPlane,
+  type PixelFunction,
+  type Plane,
+} from './plane';
 
 const HIGHLIGHT_QUANTILE = 0.95;
 /** The matte weight falls from 1 to 0 between these log excesses over the median skin level. */
@@ -11,7 +18,7 @@ export interface Highlights {
   /** The log ratio of the highlights to the median skin: specular relative to diffuse light. */
   gloss: number;
   /** The light of each pixel above the median skin, in absolute linear units. */
-  shine: Plane;
+  getShine: PixelFunction;
   /** 1 on matte pixels and 0 on highlights. */
   matteWeights: Plane;
 }
@@ -27,24 +34,22 @@ function removeSideLight(level: Plane, weights: Plane, across: Point): Plane {
     (index) => (getPosition(index) - centre) * level.values[index]!,
   );
   const slope = variance === 0 ? 0 : covariance / variance;
-  return createPlane(
-    level,
-    (index) => level.values[index]! - slope * (getPosition(index) - centre),
-  );
+  const evenLevel = copyPlane(level);
+  for (let index = 0; index < evenLevel.values.length; index++) {
+    evenLevel.values[index]! -= slope * (getPosition(index) - centre);
+  }
+  return evenLevel;
 }
 
 /** Separates highlights from matte skin in `level`, the smoothed log green channel. */
 export function findHighlights(level: Plane, weights: Plane, across: Point): Highlights {
-  const { values } = removeSideLight(level, weights, across);
-  const median = computeQuantile(weights, 0.5, (index) => values[index]!);
+  const evenLevel = removeSideLight(level, weights, across);
+  const getLevel: PixelFunction = (index) => evenLevel.values[index]!;
+  const median = computeQuantile(weights, 0.5, getLevel);
   const medianLight = convertLogToLinear(median);
   return {
-    gloss: computeQuantile(weights, HIGHLIGHT_QUANTILE, (index) => values[index]!) - median,
-    shine: createPlane(level, (index) =>
-      values[index]! > median ? convertLogToLinear(values[index]!) - medianLight : 0,
-    ),
-    matteWeights: createPlane(level, (index) =>
-      computeRamp(values[index]! - median, HIGHLIGHT_EXCESS, MATTE_EXCESS),
-    ),
+    gloss: computeQuantile(weights, HIGHLIGHT_QUANTILE, getLevel) - median,
+    getShine: (index) => Math.max(0, convertLogToLinear(getLevel(index)) - medianLight),
+    matteWeights: applyRamp(copyPlane(evenLevel), median + HIGHLIGHT_EXCESS, median + MATTE_EXCESS),
   };
 }

@@ -1,3 +1,6 @@
+/** Neighbouring pixels are correlated, so means and quantiles read only every third one. */
+const SAMPLE_STRIDE = 3;
+
 export interface Size {
   width: number;
   height: number;
@@ -10,14 +13,24 @@ export interface Plane extends Size {
 
 export type PixelFunction = (index: number) => number;
 
-export function createPlane({ width, height }: Size, getValue?: PixelFunction): Plane {
-  const values = new Float32Array(width * height);
-  if (getValue) for (let index = 0; index < values.length; index++) values[index] = getValue(index);
-  return { width, height, values };
+export function createPlane({ width, height }: Size): Plane {
+  return { width, height, values: new Float32Array(width * height) };
+}
+
+export function copyPlane({ width, height, values }: Plane): Plane {
+  return { width, height, values: values.slice() };
 }
 
 export function subtractPlanes(first: Plane, second: Plane): Plane {
-  return createPlane(first, (index) => first.values[index]! - second.values[index]!);
+  const values = first.values.slice();
+  for (let index = 0; index < values.length; index++) values[index]! -= second.values[index]!;
+  return { ...first, values };
+}
+
+export function multiplyPlanes(first: Plane, second: Plane): Plane {
+  const values = first.values.slice();
+  for (let index = 0; index < values.length; index++) values[index]! *= second.values[index]!;
+  return { ...first, values };
 }
 
 /** Maps `value` linearly to 0 at `zeroAt` and 1 at `oneAt`, clamped. Either may be the larger. */
@@ -25,12 +38,21 @@ export function computeRamp(value: number, zeroAt: number, oneAt: number): numbe
   return Math.min(1, Math.max(0, (value - zeroAt) / (oneAt - zeroAt)));
 }
 
+/** Applies computeRamp to every pixel of `plane` in place, and returns it. */
+export function applyRamp(plane: Plane, zeroAt: number, oneAt: number): Plane {
+  const { values } = plane;
+  for (let index = 0; index < values.length; index++) {
+    values[index] = computeRamp(values[index]!, zeroAt, oneAt);
+  }
+  return plane;
+}
+
 /** Returns the mean of `getValue` weighted by `weights`, or 0 when every weight is 0. */
-export function computeMean(weights: Plane, getValue: PixelFunction): number {
+export function computeMean({ values: weights }: Plane, getValue: PixelFunction): number {
   let sum = 0;
   let weightSum = 0;
-  for (let index = 0; index < weights.values.length; index++) {
-    const weight = weights.values[index]!;
+  for (let index = 0; index < weights.length; index += SAMPLE_STRIDE) {
+    const weight = weights[index]!;
     if (weight === 0) continue;
     sum += weight * getValue(index);
     weightSum += weight;
@@ -47,7 +69,7 @@ export function computeSum({ values }: Plane): number {
 /** Returns the quantile `fraction` of `getValue` where `weights` exceeds 0.5, or 0 for no pixel. */
 export function computeQuantile(weights: Plane, fraction: number, getValue: PixelFunction): number {
   const samples: number[] = [];
-  for (let index = 0; index < weights.values.length; index++) {
+  for (let index = 0; index < weights.values.length; index += SAMPLE_STRIDE) {
     if (weights.values[index]! > 0.5) samples.push(getValue(index));
   }
   return Float32Array.from(samples).sort()[Math.floor(fraction * (samples.length - 1))] ?? 0;

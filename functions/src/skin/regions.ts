@@ -43,6 +43,7 @@ const OUTLINES = {
   midface: [...NOSE, ...UPPER_CHEEKS],
   /** The skin that a smile and stubble change least. */
   upperFace: [...FOREHEAD, ...NOSE, ...UPPER_CHEEKS],
+  beardArea: [...LOWER_CHEEKS, ...CHIN],
   wholeFace: [...FOREHEAD, ...NOSE, ...UPPER_CHEEKS, ...LOWER_CHEEKS, ...CHIN],
 } satisfies Record<FaceRegion, Outline[]> & Record<string, Outline[]>;
 

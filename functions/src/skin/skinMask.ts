@@ -1,6 +1,8 @@
 import type { LogChannels } from './channels';
-import { blurPlane } from './filters';
-import { computeQuantile, computeRamp, createPlane, type Plane } from './plane';
+import { blurInPlace } from './filters';
+import type { Landmarks } from './landmarks';
+import { applyRamp, computeQuantile, createPlane, type PixelFunction, type Plane } from './plane';
+import { drawRegion } from './regions';
 
 /** A pixel this far below the midface median, in log units, is hair, a frame or deep shadow. */
 const MAX_DARKNESS = 0.48;
@@ -18,29 +20,33 @@ const DENSITY_OF_HAIR = 0.36;
  * Returns the weight of each pixel: 1 on bare skin, and 0 on a beard, a fringe or the frame of
  * glasses. `channels` are lightly smoothed, and `fineDetail` is what the smoothing removed.
  */
-export function createSkinMask(channels: LogChannels, fineDetail: Plane, midface: Plane): Plane {
+export function createSkinMask(
+  channels: LogChannels,
+  fineDetail: Plane,
+  landmarks: Landmarks,
+): Plane {
+  const midface = drawRegion(fineDetail, landmarks, 'midface');
+  const beardArea = drawRegion(fineDetail, landmarks, 'beardArea');
   const { red, green, blue } = channels;
-  const chroma = createPlane(
-    green,
-    (index) => Math.exp(red.values[index]!) - Math.exp(blue.values[index]!),
-  );
+  const getChroma: PixelFunction = (index) =>
+    Math.exp(red.values[index]!) - Math.exp(blue.values[index]!);
+  const getContrast: PixelFunction = (index) => Math.abs(fineDetail.values[index]!);
   const skinLevel = computeQuantile(midface, 0.5, (index) => green.values[index]!);
-  const skinChroma = computeQuantile(midface, 0.5, (index) => chroma.values[index]!);
-  const skinContrast = computeQuantile(midface, 0.5, (index) =>
-    Math.abs(fineDetail.values[index]!),
-  );
+  const skinChroma = computeQuantile(midface, 0.5, getChroma);
+  const skinContrast = computeQuantile(midface, 0.5, getContrast);
   const hairContrast = Math.max(MIN_HAIR_CONTRAST, MIN_HAIR_CONTRAST_RATIO * skinContrast);
 
-  const hairPixels = createPlane(green, (index) => {
+  const isHair = (index: number): boolean => {
     const darkness = skinLevel - green.values[index]!;
-    if (darkness <= 0) return 0;
-    const pixelChroma = chroma.values[index]!;
-    const isStrand = Math.abs(fineDetail.values[index]!) > hairContrast && pixelChroma < skinChroma;
-    const isGrey = pixelChroma < MAX_GREY_CHROMA_RATIO * skinChroma;
-    return darkness > MAX_DARKNESS || isStrand || isGrey ? 1 : 0;
-  });
-  const density = blurPlane(hairPixels, DENSITY_SIGMA).values;
-  return createPlane(green, (index) =>
-    computeRamp(density[index]!, DENSITY_OF_HAIR, DENSITY_OF_SKIN),
-  );
+    if (darkness > MAX_DARKNESS) return true;
+    // Outside the beard area, a pale pixel is a highlight and not a white hair.
+    if (darkness <= 0 && beardArea.values[index] === 0) return false;
+    const isStrand = getContrast(index) > hairContrast;
+    return getChroma(index) < (isStrand ? 1 : MAX_GREY_CHROMA_RATIO) * skinChroma;
+  };
+  const hair = createPlane(green);
+  for (let index = 0; index < hair.values.length; index++) {
+    if (isHair(index)) hair.values[index] = 1;
+  }
+  return applyRamp(blurInPlace(hair, DENSITY_SIGMA), DENSITY_OF_HAIR, DENSITY_OF_SKIN);
 }
