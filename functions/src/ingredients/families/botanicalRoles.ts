@@ -25,7 +25,10 @@ const SPICE_GENERA = new Set(
 
 /** Oils of an aromatic genus that are pressed and have no scent: rosehip and chia. */
 const PRESSED_OIL = /^ROSA \S+ FRUIT OIL$|^ROSA (?:CANINA|RUBIGINOSA) OIL$|^SALVIA HISPANICA/;
-const DISTILLED_PART = /\b(?:PEEL|WOOD|BARK|TWIG|NEEDLE|RESIN|ESSENTIAL)\b/;
+/** Parts that hold no oil to press, so their oil is distilled, or else an infusion. */
+const DISTILLED_PART =
+  /\b(?:BALSAM|BARK|BUD|ESSENTIAL|FLOWER|GUM|HERB|LEAF|NEEDLE|PEEL|RESIN|ROOT|TWIG|WOOD)\b/;
+const INFUSED_PLANT = /^(?:ALOE|ARNICA|CALENDULA|CAMELLIA|CENTELLA|DAUCUS|HELIANTHUS|HYPERICUM) /;
 
 /** Extracts that perfumers use and that EU law lists as fragrance allergens. */
 const SCENTED_EXTRACT =
@@ -56,7 +59,8 @@ const ROLES_BY_FORM: Record<string, Role> = {
 };
 
 function isEssentialOil(name: string, genus: string): boolean {
-  if (SPICE_GENERA.has(genus) || DISTILLED_PART.test(name)) return true;
+  if (SPICE_GENERA.has(genus)) return true;
+  if (DISTILLED_PART.test(name)) return !INFUSED_PLANT.test(name);
   return (
     AROMATIC_GENERA.has(genus) && !/\b(?:SEED|KERNEL) OIL/.test(name) && !PRESSED_OIL.test(name)
   );

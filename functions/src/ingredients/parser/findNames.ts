@@ -47,7 +47,8 @@ const COMPOSITE_ROLES = new Set(['polymer', 'silicone', 'ferment']);
 
 function classifyGap(gapText: string, previousWord: string, isLineList: boolean): Gap {
   if (gapText.includes('/')) return /^\s\/\s$/.test(gapText) ? 'spacedSlash' : 'slash';
-  const isLineEnd = isLineList && gapText.includes('\n');
+  // A bare number at the end of a line is an amount in a table row.
+  const isLineEnd = gapText.includes('\n') && (isLineList || !/\p{L}/u.test(previousWord));
   return isLineEnd || /%\)?$/.test(previousWord) ? 'break' : 'space';
 }
 
@@ -94,8 +95,10 @@ function getFamilyCost(match: NameMatch, gaps: Gap[], gapAfter: Gap): number {
   const wordCount = gaps.length;
   if (innerGaps.some(isFirmGap)) return wordCount * UNKNOWN_WORD_COST - 1;
   if (!isFirmGap(gapBefore) || !isFirmGap(gapAfter)) return wordCount + 0.5;
-  if (innerGaps.includes('slash') && COMPOSITE_ROLES.has(match.ingredient.role)) return 1.5;
-  return Math.max(2.1, wordCount / 2);
+  const isComposite = innerGaps.includes('slash') && COMPOSITE_ROLES.has(match.ingredient.role);
+  const spaceCount = innerGaps.filter((gap) => gap === 'space').length;
+  // Two table names cost 2: more than a short composite, and less than any other family name.
+  return Math.max(isComposite ? 1.5 : 2.1, spaceCount - 0.4);
 }
 
 /** `gaps` holds the gap before each word of the name. */

@@ -25,6 +25,8 @@ const MAX_WRAPPED_LINE_COUNT = 4;
 /** The end of a name that joins its sources with slashes: "Bacillus/Rice/Soybean Ferment". */
 const COMPOSITE_NAME_END =
   /\s(?:ferment|filtrate|lysate|[a-z]{0,5}polymer|extract|powder|starch|water)\W{0,5}$/i;
+/** The least share of slashes among the gaps between the parts of such a name. */
+const MIN_SLASH_SHARE = 1 / 3;
 /** A name derived from another: "Palm Kernel Alcohol" contains no alcohol of the drying kind. */
 const DERIVATIVE_NAME =
   /^quaternium-|\s(?:alcohol|water|vinegar|pca|dna|cetyl esters|dimethyl ether)$/i;
@@ -102,9 +104,10 @@ function countSlashes(spans: Span[]): number {
 function isCompositeName(phrase: string, spans: Span[]): boolean {
   if (spans.length === 1 || STANDALONE_WORD.test(phrase)) return false;
   const slashCount = countSlashes(spans);
-  if (slashCount === 0)
+  if (slashCount === 0) {
     return spans.length === 2 && DERIVATIVE_NAME.test(phrase) && !isProse(phrase);
-  return slashCount * 3 >= spans.length - 1 && COMPOSITE_NAME_END.test(phrase);
+  }
+  return slashCount / (spans.length - 1) >= MIN_SLASH_SHARE && COMPOSITE_NAME_END.test(phrase);
 }
 
 /** True when `spans` are several names, some of them unknown, whose separators are missing. */
@@ -126,9 +129,18 @@ function readPhrase(text: string, spans: SpanGroup, context: SegmentContext): En
   const match = hasLinkingWord(phrase)
     ? undefined
     : (identifyName(phrase) ?? identifyInnerName(phrase));
-  if (!match && isProse(phrase)) return readProse(text, spans, context);
+  if (!match && (isProse(phrase) || STANDALONE_WORD.test(phrase))) {
+    return readProse(text, spans, context);
+  }
   // Taking "Sodium Hyaluronate" out of a longer unknown name would report another ingredient.
   return [{ text: phrase, match, isProse: false }];
+}
+
+/** True when `spans` are more likely the parts of one long family name than separate names. */
+function areFamilyFragments(spans: Span[]): boolean {
+  const sources = spans.map(({ match }) => match?.source);
+  const tableNameCount = sources.filter((source) => source === 'table').length;
+  return sources.includes('chemicalFamily') && tableNameCount <= 1;
 }
 
 /** Reads the text between two separators as names and prose, in order. */
@@ -146,6 +158,9 @@ export function readSegment(segmentText: string, context: SegmentContext): Entry
   const phrases = splitIntoGroups(joinNeighbours(text, spans, isSynonym), ({ gapBefore }) =>
     isInsideList ? gapBefore === 'break' : isFirmGap(gapBefore),
   );
+  if (match && phrases.length === 1 && areFamilyFragments(spans)) {
+    return [{ text, match, isProse: false }];
+  }
   return phrases.flatMap((phrase, index) =>
     readPhrase(text, phrase, {
       followsListSeparator: context.followsListSeparator && index === 0,

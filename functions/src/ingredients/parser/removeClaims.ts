@@ -1,11 +1,17 @@
-/** What labels claim to leave out. */
-const EXCLUDED = String.raw`(?:fragrance|perfume|parfum|alcohol|alcool|colou?rant|colou?r|preservative|peg|paraben|sul(?:f|ph)ate|silicone|dye|soap|(?:essential |mineral )?oil|phthalate|lanolin|gluten|cruelty)s?`;
+import { splitWords } from '../words/splitWords';
 
-/** "Fragrance free" and "alcohol, dye and fragrance-free", but not "Fragrance. Free from dyes". */
-const FREE_SUFFIX = new RegExp(
-  String.raw`\b(?:(?:${EXCLUDED}-?,\s){0,6}${EXCLUDED}-?,?(?:\sand\s|\s?[&/]\s?))?${EXCLUDED}(?:\s?-?\s?free\b(?!\s(?:from|of)\b)|:\s?(?:none|no)\b)`,
-  'gi',
-);
+/** What labels claim to leave out. */
+const EXCLUDED_WORDS = splitWords(`
+  alcohol alcool colorant colourant color colour cruelty dye fragrance gluten lanolin oil paraben
+  parfum peg perfume phthalate preservative silicone soap sulfate sulphate
+`);
+const EXCLUDED = `(?:(?:essential |mineral )oil|${EXCLUDED_WORDS.join('|')})s?`;
+/** The earlier names in "alcohol, dye and fragrance-free". */
+const EXCLUDED_SERIES = String.raw`(?:${EXCLUDED}-?,\s){0,6}${EXCLUDED}-?,?(?:\sand\s|\s?[&/]\s?)`;
+const FREE = String.raw`\s?-?\s?free\b(?!\s(?:from|of)\b)|:\s?(?:none|no)\b`;
+
+/** "Fragrance free", but not "Fragrance" followed by "Free from dyes". */
+const FREE_SUFFIX = new RegExp(String.raw`\b(?:${EXCLUDED_SERIES})?${EXCLUDED}(?:${FREE})`, 'gi');
 
 const CLEAR_NEGATION = String.raw`free[\s-](?:from|of)|without|(?:does\snot|doesn't|never)\s(?:contain|use)s?|leaves?\sout|sans|ohne|senza`;
 /** These start a claim only when an excluded name follows: "No Shine Gel" is a product name. */

@@ -46,11 +46,17 @@ function isTableName(text: string): boolean {
   return findTableIngredient(normalizeName(text)) !== undefined;
 }
 
+/** True when the last word of `text`, or its last two, form a name: "Laureth-7", "CI 77491". */
+function endsWithName(text: string): boolean {
+  const words = text.slice(-MAX_PART_LENGTH).split(/[\n/]/).at(-1)?.split(' ') ?? [];
+  return [1, 2].some((wordCount) => identifyName(words.slice(-wordCount).join(' ')));
+}
+
 /** True when the separator after `left` lies inside a name: "1,2-Hexanediol", "Alcohol, Denat." */
 function isSeparatorInsideName(left: Segment, right: Segment): boolean {
   const boundary = left.text.slice(-2) + left.separator + right.text.slice(0, 3);
   if (LOCANT_COMMA.test(boundary)) return true;
-  if (/\d,\d/.test(boundary)) return !identifyName(left.text);
+  if (/\d,\d/.test(boundary)) return !endsWithName(left.text);
 
   const parts = [left.text, right.text];
   if (!parts.every((part) => part.length <= MAX_PART_LENGTH && /[a-z]/i.test(part))) return false;
