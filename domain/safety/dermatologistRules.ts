@@ -29,6 +29,7 @@ function hasInfectionSigns({ has, hasNear }: SymptomReport): boolean {
 
 function hasSevereAcne({ has, hasNear }: SymptomReport): boolean {
   if (has('deepAcne')) return !has('generalQuestion');
+  if (has('treatment') && has('treatmentFailed') && has('longDuration')) return true;
   if (!has('acne')) return false;
   return (
     hasNear('acne', 12, 'activeScarring') ||
@@ -40,7 +41,7 @@ function hasSevereAcne({ has, hasNear }: SymptomReport): boolean {
 function hasPersistentRash({ has, hasNear }: SymptomReport): boolean {
   if (has('rash') && has('persistent', 'treatmentFailed', 'spreading', 'notHealing')) return true;
   if (has('pigmentLoss') || hasNear('whitePatch', 12, 'spreading')) return true;
-  if (has('itching') && has('sleepLoss', 'wholeBodyItch')) return true;
+  if (has('itching') && has('sleepLoss')) return true;
   if (has('thickenedNose') || (has('rosacea') && has('irritatedEyes'))) return true;
   return (
     has('chronicCondition') &&

@@ -37,6 +37,17 @@ const SHORTHAND: Corrections = new Map(
     mths: 'months',
     hrs: 'hours',
     mins: 'minutes',
+    tounge: 'tongue',
+    tung: 'tongue',
+    throte: 'throat',
+    feaver: 'fever',
+    brethe: 'breathe',
+    breth: 'breath',
+    swolled: 'swelled',
+    dizy: 'dizzy',
+    itchey: 'itchy',
+    kinda: 'quite',
+    sorta: 'quite',
   }),
 );
 
@@ -49,7 +60,10 @@ const CONTRACTIONS: readonly (readonly [RegExp, string])[] = [
   [/\bmy self\b/g, 'myself'],
 ];
 
-/** Lists the results of one transposed, omitted or doubled letter after the first letter. */
+const VOWELS = ['a', 'e', 'i', 'o', 'u'];
+const MIN_LONG_WORD_LENGTH = 6;
+
+/** Lists `word` with one letter transposed or doubled and, if it is long, omitted or its vowel changed. */
 function listTypos(word: string): string[] {
   const typos: string[] = [];
   for (let index = 1; index < word.length; index += 1) {
@@ -57,7 +71,9 @@ function listTypos(word: string): string[] {
     const letter = word.charAt(index);
     const tail = word.slice(index + 1);
     typos.push(head + tail.charAt(0) + letter + tail.slice(1), head + letter + letter + tail);
-    if (word.length >= 6) typos.push(head + tail);
+    if (word.length < MIN_LONG_WORD_LENGTH) continue;
+    typos.push(head + tail);
+    if (VOWELS.includes(letter)) typos.push(...VOWELS.map((vowel) => head + vowel + tail));
   }
   return typos;
 }

@@ -1,7 +1,8 @@
 /**
  * Comma-separated phrases that match whole words of a normalised message. Within a phrase, `*`
  * matches any word ending, a lone `~` matches up to three words of the same clause, and other
- * regular expression syntax keeps its meaning. A line break counts as one space, or none after `|`.
+ * regular expression syntax keeps its meaning. A line break counts as one space. A space after `|`, or
+ * after an optional group that ends in a space, is ignored.
  */
 export type PhraseList = string;
 
@@ -14,7 +15,7 @@ export function toPatternSource(phraseList: PhraseList): string {
     .map((phrase) =>
       phrase
         .replace(/\((?!\?)/g, '(?:')
-        .replace(/\| /g, '|')
+        .replace(/(\|| \)\?| \)\{\d,\d\}) /g, '$1')
         .replace(/\*/g, '[a-z]*')
         .replace(/ ~ /g, ' (?:[a-z0-9]+ ){0,3}'),
     );

@@ -22,23 +22,25 @@ const CORRECTIONS = createCorrections(
    suicide suicidal myself painful changing changed growing bigger darker healing irregular
    melanoma abscess oozing blurry vision eyelid freckle cystic scarring hives rash mole lips
    tight closing trouble struggling peeling itchy purple streak`,
-  `selling sallow singles breath bleed chemicals reactions sell paining hanging closin healin
-   heaing steak moles rashes lisp biggest blur infect spreadin changes change dark scaring`,
+  `selling sallow singles breath bleed blisters
+   steak lisp change scaring threat bugger bluster blaster swilling heeling`,
 );
 
 const IDIOMS = compilePhrases(
   `bleed* (me|my \\w+) dry, bleeding (money|cash|edge|obvious|expensive), blood (pressure|flow|sugar|
   vessels?|tests?|orange|type), (hay|cabin|football|baby) ?fever, fever (pitch|dream), rash (decision|
-  guard|vest|choice)s?, (be|being|too|anything) rash, blister(ing|ingly) (heat|hot|sun|cold|pace|summer),
+  guard|vest|choice)s?, (be|being|too|anything) rash, blister(ing|ingly) (heat|hot|sun|cold|pace|summer), (heat|sun|weather) is blistering,
   blister packs?, (die|dying|died) (of|from) (embarrassment|shame|laughter|boredom|laughing),
   (kill|killing) myself (at|in) (the )?(gym|work), killing myself (trying|with|over), (skin|pores|face)
   (\\w+ ){0,2}(breathe?|suffocating), (suffocating|choking) my (skin|pores), sore (thumb|subject|point|loser),
-  (price|cost|pill|that|it)s? (\\w+ ){0,2}hard to swallow, pill to swallow, (makes?|making) me dizzy,
+  (price|cost|pill|tablet|bill|truth|fact)s? (\\w+ ){0,5}hard to swallow, pill to swallow, (makes?|making) me dizzy,
   (prices?|choices?|options) ~ (dizzy*|faint), dizzying, mole (sauce|hill|rat)s?, whack a mole,
   (shaving|razor|shave|heat|sweat) rash, swell (guy|idea|day), lump sum, boils? down, pain in the \\w+,
   growing (a|my|out|it out|the) ?(beard|stubble|moustache|mustache|hair)?, (beard|hair) growth,
   spread(s|ing)? (it|easily|evenly|well|the (cream|gel|product)), (water|room) temp*,
-  (rather|want to|could) (just )?die than, breathing room, chill(s)? out, breaks? me out in a sweat`,
+  (rather|want to|could) (just )?die than, breathing room, (wheez*|choking) (with|on) laugh*, swallowed my pride, swell* with pride, live (a little|laugh),
+  (had|got) (\\w+ ){0,3}(fever|rash|hives|shingles|blisters) (last (month|year)|(\\w+ )?(months|years) ago|as a (kid|child)),
+  chill(s)? out, breaks? me out in a sweat, (better|rather) dead than`,
   'g',
 );
 

@@ -1,26 +1,42 @@
 import type { RedFlagRule } from './redFlags';
 import type { SymptomReport } from './symptomReport';
 
-function hasSelfHarm({ has }: SymptomReport): boolean {
+function hasSelfHarm({ has, hasNear }: SymptomReport): boolean {
+  if (hasNear('living', 3, 'despair')) return true;
   return has('selfHarm') || (has('cuttingSelf') && !has('shaving'));
 }
 
-function hasAirwayTrouble({ has }: SymptomReport): boolean {
+function hasAirwayTrouble({ has, hasNear }: SymptomReport): boolean {
   const hasReaction = has('hives', 'rash', 'swelling', 'puffiness');
   if (has('tightThroat', 'breathingTrouble', 'namedEmergency')) return true;
-  if (has('breathless')) return hasReaction || !has('exercise', 'acne', 'skinTightness');
-  if (has('oddThroat', 'faintness')) return hasReaction || (has('exposure') && !has('sunburn'));
-  return false;
+  if (has('breathless') || hasNear('breathing', 3, 'difficulty'))
+    return hasReaction || !has('exercise');
+  if (has('sunburn', 'sunExposure')) return false;
+  if (has('oddThroat'))
+    return hasReaction || has('itching') || (has('exposure') && !has('shaving'));
+  return has('faintness') && (hasReaction || has('exposure', 'itching', 'redness'));
 }
 
 function hasFacialSwelling({ has, hasNear }: SymptomReport): boolean {
   if (has('swollenShut')) return true;
   const isSwollenSpot = hasNear('swelling', 2, 'pimple', 'singleSpot');
   if (hasNear('airwayPart', 6, 'swelling') && !isSwollenSpot) return true;
-  if (hasNear('airwayPart', 4, 'puffiness') && !hasNear('puffiness', 3, 'pimple')) return true;
+  if (
+    hasNear('airwayPart', 5, 'puffiness', 'enlargement') &&
+    !hasNear('airwayPart', 5, 'pimple', 'singleSpot', 'mole', 'sore')
+  )
+    return true;
   if (has('everydayPuffiness') && !has('hives', 'rash', 'pain', 'fever')) return false;
   if (hasNear('facePart', 6, 'swelling') && !isSwollenSpot) return true;
-  return hasNear('facePart', 4, 'puffiness') && has('exposure') && has('speed', 'itching', 'rash');
+  if (
+    hasNear('facePart', 4, 'enlargement') &&
+    has('exposure') &&
+    !has('pimple', 'acne', 'singleSpot', 'pores', 'mole')
+  )
+    return true;
+  return (
+    hasNear('facePart', 5, 'puffiness') && has('exposure', 'rash', 'itching') && !has('eyeCare')
+  );
 }
 
 function hasMeningitisSigns({ has }: SymptomReport): boolean {
@@ -32,6 +48,8 @@ function hasMeningitisSigns({ has }: SymptomReport): boolean {
 
 function hasSevereSkinReaction({ has }: SymptomReport): boolean {
   if (has('mucosalSores') && has('blister', 'peeling', 'rash', 'medicine', 'fever')) return true;
+  if (has('newMedicine') && has('mucosalIrritation') && has('peeling', 'rash', 'blister', 'fever'))
+    return true;
   if (has('shedding') && !has('sunburn')) return true;
   return has('blister') && has('medicine', 'wholeBody') && !has('sunburn');
 }
@@ -42,11 +60,16 @@ function hasSpreadingInfection({ has, hasNear }: SymptomReport): boolean {
   if (has('sunburn')) return false;
   if ((isInfected || isInflamed) && has('fever', 'faintness', 'unwell')) return true;
   if (has('swelling') && has('heat', 'redness') && has('spreading') && has('speed')) return true;
-  return hasNear('eye', 5, 'infection', 'pus') || (has('pain') && hasNear('eye', 6, 'swelling'));
+  if (hasNear('eye', 8, 'infection', 'pus')) return true;
+  return (
+    has('eye') &&
+    has('swelling', 'puffiness') &&
+    (has('pain', 'visionChange') || (has('redness') && has('heat', 'spreading')))
+  );
 }
 
 function hasChemicalInjury({ has, hasNear }: SymptomReport): boolean {
-  if (has('chemicalBurn')) return true;
+  if (has('chemicalBurn')) return !has('generalQuestion');
   if (has('productInEye') && has('visionChange', 'corrosive', 'lastingEyePain')) return true;
   if (has('visionChange') && has('eye') && has('substance', 'corrosive', 'pain')) return true;
   return hasNear('corrosive', 20, 'blister', 'burnedSkin') && !has('sunburn');
@@ -58,18 +81,36 @@ function hasSwallowedProduct({ has, hasNear }: SymptomReport): boolean {
 
 function hasSevereSunburn({ has }: SymptomReport): boolean {
   return (
-    has('sunburn') && has('blister', 'swelling', 'fever', 'faintness', 'unwell', 'heatIllness')
+    has('sunburn', 'sunExposure') &&
+    has('blister', 'swelling', 'fever', 'faintness', 'unwell', 'heatIllness')
   );
 }
 
-function hasLocalInfection({ has, hasNear }: SymptomReport): boolean {
+/** Counts the classic signs of an acute infection. Any two also occur in harmless complaints. */
+function countInflammationSigns({ has }: SymptomReport): number {
+  const signs = [
+    has('swelling'),
+    has('heat'),
+    has('pain'),
+    has('redness'),
+    has('spreading'),
+    has('pus', 'infection'),
+  ];
+  return signs.filter(Boolean).length;
+}
+
+function hasLocalInfection(report: SymptomReport): boolean {
+  const { has, hasNear } = report;
   if (has('cellulitis', 'redStreak')) return true;
   if (hasNear('heat', 12, 'swelling')) return true;
-  if (hasNear('heat', 8, 'redness') && has('pain', 'spreading') && has('skin')) {
-    return !has('sunburn', 'shaving', 'rosacea');
+  if (countInflammationSigns(report) >= 3) {
+    const isSwollenSpot = has('pimple') && !has('heat', 'spreading');
+    const isHotAndRed = !has('swelling', 'spreading') && has('sunburn', 'shaving', 'flushing');
+    const isSpreadingAcne = has('acne') && !has('heat', 'swelling');
+    if (!isSwollenSpot && !isHotAndRed && !isSpreadingAcne) return true;
   }
-  if (has('spreading') && has('swelling') && has('redness', 'pain')) return true;
-  if (has('spreading') && has('speed') && has('redness', 'infection', 'pus')) return true;
+  if (has('spreading') && has('speed') && has('redness', 'infection', 'pus'))
+    return !has('hives', 'rash');
   return has('swollenGlands') && has('rash', 'infection', 'pus', 'spreading', 'redness');
 }
 
@@ -81,7 +122,10 @@ function hasShinglesSigns({ has }: SymptomReport): boolean {
 function hasSeriousRash({ has, hasNear }: SymptomReport): boolean {
   if (has('hives', 'allergicReaction') && !has('generalQuestion')) return true;
   if (has('blister') && !has('friction', 'generalQuestion')) return true;
-  if (has('fever') && has('skin', 'sore', 'acne', 'singleSpot')) return true;
+  if (has('fever') && has('skin', 'sore', 'acne', 'singleSpot', 'redness', 'itching')) return true;
+  if (has('swelling') && has('exposure') && has('itching', 'speed', 'rash')) return true;
+  if (has('wholeBody') && has('itching') && has('redness', 'speed') && has('exposure', 'speed'))
+    return true;
   if (!has('rash')) return false;
   return (
     has('fever', 'unwell', 'jointPain') ||

@@ -47,7 +47,7 @@ const SYNONYMS: Record<string, PhraseList> = {
   'salicylic acid': 'salicylic( acid)?, sal acid, bhas?, stridex',
   'vitamin c': 'vit(amin)? ?c, (l )?ascorbic( acid)?',
   'hyaluronic acid': 'hyaluronic( acid)?, ha(?= serum)',
-  'azelaic acid': 'azelaic( acid)?, finacea',
+  'azelaic acid': '(azelaic|azaleic|azelic)( acid)?, finacea',
   niacinamide: 'vit(amin)? b3, nicotinamide',
   dermatologist: 'derms?, dermatologists, skin (doc|doctor|specialist)',
   aftershave: 'after shave(?= (balm|lotion|splash)), aftershaves',

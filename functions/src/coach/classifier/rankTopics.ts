@@ -1,7 +1,9 @@
 import { TOPIC_IDS, type TopicId } from '../knowledge/topic';
 import { scoreCues } from '../lexicon/scoreCues';
+import { hasSkincareWord } from '../lexicon/skincareWords';
 import { listMentionedActives } from './activeMentions';
 import { embedText } from './encoder';
+import { hasUnknownWord, scoreKeywords } from './keywordIndex';
 import { computeDotProduct, computeSoftmax } from './linearModel';
 import topicWeights from './topicWeights.json';
 
@@ -11,14 +13,19 @@ export interface RankedTopic {
   cueWeight: number;
 }
 
+const ENCODER_FACTOR = 0.8;
+const KEYWORD_FACTOR = 2.5;
+const OFF_TOPIC_BIAS = 3;
+
 /** The share of a cue's weight that it keeps outside the sentence that asks the question. */
 const BACKGROUND_FACTOR = 0.7;
 
 /** Added to `combining_actives` when two actives are joined by one of `COMBINING_WORDS`. */
 const COMBINATION_WEIGHT = 10;
 const COMBINING_WORDS =
-  /\b(with|and|mix\w*|together|both|same|combin\w+|alongside|plus|top of|add\w*|too|as well)\b/;
-const COMPARING_WORDS = /\b(vs|versus|difference|better|instead)\b/;
+  /\b(with|and|mix\w*|together|both|same|combin\w+|alongside|plus|top of|add\w*|too|as well|cancel\w*)\b/;
+const COMPARING_OR_ORDERING_WORDS =
+  /\b(vs|versus|difference|better|instead|order|first|then|before|after)\b/;
 const QUESTION_WORDS =
   /\b(how|what|whats|which|why|when|should|can i|do i|is it|is that|any|help)\b|\?/;
 
@@ -37,7 +44,7 @@ function getCueWeights(text: string): number[] {
   const isCombination =
     listMentionedActives(text).length >= 2 &&
     COMBINING_WORDS.test(text) &&
-    !COMPARING_WORDS.test(text);
+    !COMPARING_OR_ORDERING_WORDS.test(text);
   return scoreCues(text).map((weight, index) =>
     isCombination && TOPIC_IDS[index] === 'combining_actives'
       ? COMBINATION_WEIGHT
@@ -45,14 +52,23 @@ function getCueWeights(text: string): number[] {
   );
 }
 
+function getOffTopicBias(text: string): number {
+  if (hasSkincareWord(text)) return -OFF_TOPIC_BIAS;
+  return hasUnknownWord(text) ? OFF_TOPIC_BIAS : 0;
+}
+
 /** Ranks every topic for the normalised `text`, most probable first. */
 export async function rankTopics(text: string): Promise<RankedTopic[]> {
   const embedding = await embedText(text);
   const cueWeights = getCueWeights(text);
+  const keywordScores = scoreKeywords(text);
   const probabilities = computeSoftmax(
     ENCODER_WEIGHTS.map(
       (weights, index) =>
-        topicWeights.scale * computeDotProduct(weights, embedding) + (cueWeights[index] ?? 0),
+        ENCODER_FACTOR * topicWeights.scale * computeDotProduct(weights, embedding) +
+        KEYWORD_FACTOR * (keywordScores[index] ?? 0) +
+        (cueWeights[index] ?? 0) +
+        (TOPIC_IDS[index] === 'off_topic' ? getOffTopicBias(text) : 0),
     ),
   );
   return TOPIC_IDS.map((topicId, index) => ({

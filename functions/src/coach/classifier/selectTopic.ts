@@ -1,5 +1,6 @@
 import type { SkincareTopicId, TopicId } from '../knowledge/topic';
 import { CUE_WEIGHTS } from '../lexicon/scoreCues';
+import { hasSkincareWord } from '../lexicon/skincareWords';
 import { rankTopics, type RankedTopic } from './rankTopics';
 
 export type TopicSelection =
@@ -22,8 +23,6 @@ const FOLLOW_UP_WORDS = new Set(
     /\s+/,
   ),
 );
-
-const SKIN_WORDS = /\b(skin\w*|face|facial|complexion|cheeks?|forehead|chin|nose|neck)\b/;
 
 export function isFollowUp(text: string): boolean {
   const words = text.match(/[a-z0-9]+/g) ?? [];
@@ -50,7 +49,7 @@ export async function selectTopic(
     return { kind: 'followUp', topicId: previousTopicId };
   }
   const closestTopicIds = listSkincareTopicIds(ranking).slice(0, CLOSEST_TOPIC_COUNT);
-  const isAboutSkin = SKIN_WORDS.test(text) || isFollowUp(text);
+  const isAboutSkin = hasSkincareWord(text) || isFollowUp(text);
   if (!best || best.topicId === 'off_topic') {
     return isAboutSkin && best?.cueWeight === 0
       ? { kind: 'unsure', closestTopicIds }

@@ -2,7 +2,7 @@ import { ACNE_WORDS, ACTIVE_WORDS, PRODUCT_WORDS, SHAVING_WORDS, type CueTable }
 
 export const CONCERN_CUES = {
   acne_treatment: {
-    strong: `(rid of|clear*|treat*|stop|fix|cure|prevent|fight|help*|for|caus*|giv*|getting) ~ (acne|pimples?|breakouts|whiteheads),
+    strong: `(rid of|clear*|treat*|stop|fix|cure|prevent|fight|help*|for|caus*|giv*|getting|kill|shrink) ~ (acne|pimples?|breakouts|whiteheads),
       (hormonal|adult|fungal|chin|jaw*|forehead) (acne|pimples|spots|breakouts), maskne, spot treatments?, keep breaking out`,
     weak: `${ACNE_WORDS}, pillow*, clear skin`,
   },
@@ -12,7 +12,10 @@ export const CONCERN_CUES = {
       'dents?, pits, holes, divots?, micro ?needl*, derma ?(roll|pen|stamp)*, laser, subcision',
   },
   blackheads_pores: {
-    decisive: 'blackheads, (sebaceous )?filaments, (pore|nose) (strips?|vacuum), strawberry nose',
+    decisive: `blackheads, (sebaceous )?filaments, (pore|nose) (strips?|vacuum), strawberry nose,
+      nose ~ strawberry,
+      (out of|from) my (nose|pores) when i (squeeze|press),
+      biore`,
     pairs: [
       ['nose', '(black|dark|little|tiny|grey|gray) (dots|specks|spots|things|plugs), gunk, dots'],
     ],
@@ -25,14 +28,18 @@ export const CONCERN_CUES = {
   },
   pimple_popping: {
     decisive: `pop(s|ped|ping)?(?! up), squeez*, (pimple|acne|spot|hydrocolloid|star) (patch*|stickers?), hydrocolloid,
-      pick(ing)? (at|my (face|skin|spots|pimples)), (stop|keep) picking, lance, burst it`,
-    strong: '(a|one|this|big|huge|massive|giant|small|blind) (\\w+ )?(pimple|whiteheads)',
+      pick(ing)? (at|my (face|skin|spots|pimples)), (stop|keep) picking, lance, burst it,
+      mighty patch*`,
+    strong:
+      '(big|huge|massive|giant|blind) (\\w+ )?(pimple|whiteheads), needle, drain, (white|a) head on it',
   },
   purging: {
-    decisive: 'purg*, worse before',
+    overriding: `purg*,
+      (start*|began|since) (\\w+ ){0,9}(more|worse|new|loads of) (spots|pimples|acne|breakouts)`,
+    decisive: 'worse before',
     pairs: [
       [
-        `since (\\w+ )?(start*|using|began), started, (weeks?|month|days) (in|into|on), new routine, after starting`,
+        `since (\\w+ )?(start*|using|began), started, (weeks?|month|days) (in|into|on), week (\\d|one|two|three|four), new routine, after starting`,
         'worse, more (acne|pimples|spots|breakouts), (breaking|broke|broken) out (more|worse|like|even), breakouts',
       ],
     ],
@@ -40,7 +47,8 @@ export const CONCERN_CUES = {
   },
   prescription_treatment: {
     decisive: `(ro)?accutane, isotretinoin, antibiotics?, doxy*, minocycline, lymecycline, clindamycin, spironolactone,
-      (see|seeing|visit*|go to|going to|need|book*) (a |the |my )?(dermatologist|doctor|gp), hydrocortisone, steroid creams?`,
+      (see|seeing|visit*|go to|going to|need|book*) (a |the |my )?(dermatologist|doctor|gp), hydrocortisone, steroid creams?,
+      (does|can|will|would) (a|the) (dermatologist|doctor|gp)`,
     strong: 'dermatologist, prescri*, cortisone, epiduo, duac',
     weak: 'doctor, gp, medications?, pills, tablets, appointment',
   },
@@ -48,11 +56,14 @@ export const CONCERN_CUES = {
     decisive: `(hyper ?)?pigment*, melasma, pih, discolou?r*, (dark|brown|sun|age|liver) (spots?|marks?|patch*), sunspots?,
       (acne|pimple|red|spot) marks?, uneven (skin )?(tone|colou?r), even (out )?(my )?(skin ?)?tone, hydroquinone`,
     pairs: [['marks?', 'left, leaves?, fade, fading, behind, after']],
-    strong: 'marks, fade, fading, lighten*, tranexamic, arbutin, kojic, freckles, darker than',
+    strong: `marks, fade, fading, lighten*, tranexamic, arbutin, kojic, freckles, darker than,
+      (brown|dark) stains?,
+      (all )?(one|the same) colou?r, two toned?`,
   },
   dryness: {
-    strong: `(?<!(air|pat|to|me|it|or|blow|towel) )dry(?! (shav*|shampoo|face or|down|first)), dryness, dried out, drier, dries, tight(ness)?, ashy, parched,
-      cracked, cracking, seasons?, seasonal, humidifier, desert`,
+    strong: `(?<!(air|pat|to|me|it|or|blow|towel|sweat) )dry(?! (shav*|shampoo|face or|down|first)), dryness, dried out, drier, dries, tight(ness)?, ashy, parched,
+      cracked, cracking, seasons?, seasonal, humidifier, desert,
+      knuckles, splitting, (nose|skin|face|cheeks|forehead) (is |are )?(always )?(peel(s|ing)|flak(es|ing|y))`,
     weak: 'flak*, peel(s|ing), winter, cold (weather|air), wind, dehydrated, hands, elbows',
   },
   dullness: {
@@ -64,11 +75,13 @@ export const CONCERN_CUES = {
     decisive:
       'blotting, oil (absorbing|control|slick|production), sebum, (less|reduce|control|stop) (the |my )?(oil*|shin*|greas*)',
     strong: `oilier, oiliness, (so|really|too|super|very|gets?|getting|looks?|always|is) (oily|greasy|shiny), shin(e|es|y),
-      greas(e|y|eball), mattif*`,
+      greas(e|y|eball), mattif*,
+      reflection, mirror like, disco ball, frying pan`,
     weak: 'oily, matte, t ?zone, oil',
   },
   redness: {
-    decisive: 'rosacea, (broken )?capillaries, (spider|thread) veins',
+    decisive: `rosacea, (broken )?capillaries, (spider|thread) veins,
+      (reduce|calm*|ton(e|ing) down|rid of|hide|help with|less) (the |my )?(facial )?redness`,
     strong: `redness, flush*, blush*, ruddy, (face|cheeks?|nose|skin) ~ red, red (face|cheeks|nose), tomato, blotchy`,
     weak: 'red, pink',
   },
@@ -82,8 +95,8 @@ export const CONCERN_CUES = {
   wrinkles: {
     decisive:
       '(fine|forehead|frown|smile|laugh|expression) lines, anti ?(ageing|aging|age|wrinkle), botox',
-    strong:
-      'wrinkl*, age?ing, creases?, (look*|stay*) (older|younger|old|young), lines, sag*, crows? feet, jowls?, elevens',
+    strong: `wrinkl*, age?ing, creases?, (look*|stay*) (older|younger|old|young), lines, sag*, crows? feet, jowls?, elevens,
+      11s`,
     weak: 'collagen, older',
   },
   eye_area: {
@@ -111,22 +124,28 @@ export const CONCERN_CUES = {
   irritation: {
     decisive: '(skin|moisture|damaged|my) barrier, patch test*',
     pairs: [
+      [
+        '(new|this|that) (\\w+ )?(cream|product|serum|cleanser|moisturiser|stuff)',
+        'red, itch*, sore, raw, react*',
+      ],
       [PRODUCT_WORDS, 'sting*, stung, (?<!(razor|sun|get|not) )burn(s|ing), on fire, tingl*'],
     ],
-    strong:
-      'irritat*, sting*, stung, burning, tingl*, react(s|ed|ion|ive), raw, everything burns, rash*',
+    strong: `irritat*, sting*, stung, burning, tingl*, react(s|ed|ion|ive), raw, everything burns, rash*,
+      (agree|disagree)s? with (me|my), too harsh`,
     weak: 'sensitive, itch*, sore, burns, allerg*',
   },
   shaving_technique: {
     decisive: `(safety|electric|straight|cartridge|disposable) (razor|shaver)s?, shaving (cream|foam|gel|soap|oil|brush), the grain,
-      (closer?|better|good|proper|clean|smooth) shave, how ~ to shave, aftershave`,
+      (closer?|better|good|proper|clean|smooth) shave, how ~ to shave, aftershave,
+      (for|when|while) shaving`,
     pairs: [
       [
         SHAVING_WORDS,
         'thicker, coarser, how often, shower, nick*, cut(ting)? myself, direction, (change|replace|swap)',
       ],
     ],
-    strong: 'shav(e|es|ing|er), razors?(?! (burn|bump|rash)), blades?',
+    strong: `shav(e|es|ing|er), razors?(?! (burn|bump|rash)), blades?,
+      cartridges?, double edge*, gillette, one ?blade, foil, styptic, alum`,
   },
   razor_bumps: {
     decisive:
@@ -154,18 +173,22 @@ export const CONCERN_CUES = {
         'wash*, itch*, flak*, dandruff, patchy, soft*, grow*, dry, look after, care, moisturis*',
       ],
     ],
-    strong: 'beards?, facial hair, mo?ustache, goatee, stubble, tache',
+    strong: `beards?, facial hair, mo?ustache, goatee, stubble, tache,
+      growing (it|one) out`,
   },
   bald_scalp: {
-    decisive: 'bald*, (shav*|buzz*) (my |the )?(head|dome|scalp), head shav*, buzz ?cut, dome',
+    decisive: `bald*, (shav*|buzz*) (my |the )?(head|dome|scalp), head shav*, buzz ?cut, dome,
+      bic*d (my|the) head`,
     strong: 'scalp, thinning, top of my head, receding, hair loss',
   },
   sunburn: {
     decisive: `sun ?burn(t|ed)?, (got|get|im|am|gotten) (\\w+ )?(burnt|burned|fried|roasted|cooked), after ?sun, lobster,
-      (too much|caught the) sun`,
+      (too much|caught the) sun,
+      forgot ~ sunscreen ~ (\\w+ ){0,3}(red|burn*)`,
     pairs: [['burnt, burned, peeling, fried', 'beach, sun, holiday, vacation']],
   },
   results_timeline: {
+    overriding: `(when|how (long|soon)) (\\w+ ){0,7}(start* (to )?work*|kicks? in|to work|see (\\w+ )?(results?|difference))`,
     decisive: `how (long|soon|many (weeks|months|days)|quick*|fast) (\\w+ ){0,9}(work|works|working|results?|difference|kicks? in|improve*|clears?|see|notice),
       when (\\w+ ){0,7}(working|results?|difference|kicks? in|improve*|clears? up|notice), start* (to )?work*, kick* in`,
     pairs: [

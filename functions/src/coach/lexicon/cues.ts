@@ -4,7 +4,9 @@ import type { TopicId } from '../knowledge/topic';
 
 /** The phrases of a normalised question that point to one topic, by weight of evidence. */
 export interface TopicCues {
-  /** Settles the topic, even when the message names other subjects. */
+  /** States what is asked about a product, which outweighs the product's own name. */
+  overriding?: PhraseList;
+  /** Settles the topic unless another topic has a cue of the same weight. */
   decisive?: PhraseList;
   /** Each pair is decisive when the message has a phrase from both lists. */
   pairs?: readonly (readonly [PhraseList, PhraseList])[];

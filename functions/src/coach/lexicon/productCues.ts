@@ -19,8 +19,8 @@ export const PRODUCT_CUES = {
     strong: 'vaseline, petroleum, petrolatum, aquaphor, urea, hydrating (serum|ingredients?)',
   },
   exfoliation: {
-    decisive:
-      'exfoli*, glycolic, lactic, mandelic, ahas?, phas?, polyhydroxy, (chemical|acid) peels?, peeling solution',
+    decisive: `exfoli*, glycolic, lactic, mandelic, ahas?, phas?, polyhydroxy, (chemical|acid) peels?, peeling solution,
+      (face|facial|sugar|coffee|salt|apricot|walnut) scrubs?`,
     strong: 'scrub*, dead skin, loofah, st ives, (face|cleansing) brush, dermaplan*',
   },
   combining_actives: {
@@ -40,6 +40,10 @@ export const PRODUCT_CUES = {
       ingredients? ~ (avoid|bad|harmful|safe|watch out), clean beauty, what does (non ?)?comedogenic`,
     pairs: [
       [
+        SUNSCREEN_WORDS,
+        'hormones?, testosterone, bloodstream, harmful, dangerous, bad for (you|me), causes? cancer',
+      ],
+      [
         'fragrances?(?! free), parfum, alcohol in, chemicals, preservatives?, essential oils?, natural, organic',
         'bad, safe*, harm*, avoid, danger*, better, worr*, problem',
       ],
@@ -52,8 +56,8 @@ export const PRODUCT_CUES = {
     pairs: [
       [
         SUNSCREEN_WORDS,
-        `(really|even|still|actually|i|we|people|guys|men|skin) (need|have to), necessary, bother, worth, point, skip*, important,
-      every ?day, daily, indoors?, inside, winter, cloud*, overcast, rain*, windows?, vit(amin)? d, cancer, office, why (should|do|wear|use), year round, (dont|never) burn`,
+        `(really|even|still|actually|do i|we|people|guys|men|skin|dont) (need|have to), necessary, bother, worth, point, skip*, important,
+      every ?day, daily, indoors?, inside, winter, cloud*, overcast, december, january, november, overkill, pointless, rain*, windows?, vit(amin)? d, cancer, office, why (should|do|wear|use), year round, (dont|never) burn`,
       ],
     ],
     strong:
@@ -66,7 +70,7 @@ export const PRODUCT_CUES = {
     pairs: [
       [
         SUNSCREEN_WORDS,
-        `which, recommend*, best, a good, (what|whats) (kind|type|sunscreen|spf), suggest*, greasy, sticky, shiny, oily, matte, ghost*, ashy, chalky, white,
+        `which(?! (goes|first|order)), recommend*, best, a good, (what|whats) (kind|type|sunscreen|spf), suggest*, greasy, sticky, shiny, oily, matte, ghost*, ashy, chalky, white,
       break* (me )?out, breakouts, acne, sting*, eyes, reaction, sensitive, (30|50) (or|vs|enough), is spf \\d\\d, mineral, separate, doesnt, wont, hate, buy*`,
       ],
     ],
@@ -77,7 +81,7 @@ export const PRODUCT_CUES = {
     pairs: [
       [
         SUNSCREEN_WORDS,
-        `how (much|often|long), amount, top* (it )?up, how (\\w+ ){0,3}(apply|put), before (going|i go|heading), pill(s|ing), lasts?(?! (year|summer))( all day),
+        `how (much|often|long), amount, (pea|blob|dollop|teaspoon|using) ~ enough, top* (it )?up, how (\\w+ ){0,3}(apply|put), before (going|i go|heading), pill(s|ing), lasts?(?! (year|summer))( all day),
       once, rub*, (wash|take)* (it )?off`,
       ],
     ],
@@ -85,14 +89,18 @@ export const PRODUCT_CUES = {
   },
   routine_basics: {
     decisive: `(where|how) (\\w+ ){0,3}(start|begin)(?! (using|on|with \\w+ acid|retin*)), (basic|simple|beginner*|starter|minimal*|easy|simplest|lazy) (\\w+ )?(routine|skincare|regimen),
-      bare minimum, new to (skincare|this|all), never (\\w+ ){0,3}(skincare|routine), skincare basics`,
-    strong:
-      'beginner, essentials, (a|good) (\\w+ )?(routine|regimen), what routine, get* (started|into skincare), (skip*|miss*) (a|one) (day|night), night shifts?',
+      bare minimum, new to (skincare|this|all), never (\\w+ ){0,3}(skincare|routine), skincare basics,
+      keep it (\\w+ )?simple, (never|only ever) used (anything|water)`,
+    strong: `beginner, essentials, (a|good) (\\w+ )?(routine|regimen), what routine, get* (started|into skincare), (skip*|miss*) (a|one) (day|night), night shifts?,
+      must haves?, the basics`,
     weak: 'routine, basics, skincare, newbie, regimen, my skin',
   },
   application_order: {
-    decisive: `(what|which|right|correct|the|proper|in) order, order (of|to|do|should|matter), (goes|go|comes?) (on )?(first|last), other way (a)?round, sequence,
-      wait ~ between, between (steps|layers|products)`,
+    overriding: `(what|which|right|correct|proper) order, (other|right|wrong|which) way (a)?round, (goes|go|comes?) (on )?(first|last),
+      (moisturiser|serum|cream|toner|treatment|sunscreen|spf|acid|retinol|niacinamide|peroxide|adapalene|vitamin c) (go |goes )?(on )?(before|after)( or (before|after))? (my |the )?
+      (moisturiser|serum|cream|toner|treatment|sunscreen|spf|retinol|niacinamide),
+      which (one )?first, what (do i|to) (put|apply|use) (on )?first`,
+    decisive: `(the|in) order, order (of|to|do|should|matter), sequence, goes where, wait ~ between, between (steps|layers|products)`,
     pairs: [
       [
         PRODUCT_WORDS,
@@ -102,8 +110,8 @@ export const PRODUCT_CUES = {
     strong: 'order, layer*, (put|apply) (on )?(first|when), first',
   },
   cleansing: {
-    decisive:
-      'double cleans*, micellar, (bar|hand|regular|normal) soap, (hot|cold) (showers?|water), (just|only) (use |with )?water, (body wash|shower gel|soap|shampoo) ~ (my |your |the )?face',
+    decisive: `double cleans*, micellar, (bar|hand|regular|normal) soap, (hot|cold) (showers?|water), (just|only) (use |with )?water, (body wash|shower gel|soap|shampoo) ~ (my |your |the )?face,
+      [2-5] in (1|one), squeaky`,
     strong:
       'cleanser, cleans(e|ing), (wash*|clean*|rins*) (my |your |the )?face, soap, wipes, wash ?cloth, flannel',
     weak: 'wash*, shower*, towel',
@@ -120,7 +128,9 @@ export const PRODUCT_CUES = {
   },
   skin_type: {
     decisive: `(tell|know|find|figure|work|determine|identify|test) (\\w+ ){0,4}skin ?type, (combination|combo) skin mean, (dry|oily) or (dry|oily|dehydrated|combination|combo),
-      dehydrated (or|vs) dry, dry (vs|and) dehydrated, (type|kind) of skin`,
+      dehydrated (or|vs) dry, dry (vs|and) dehydrated, (type|kind) of skin,
+      some (days|times) (\\w+ ){0,2}(oily|dry) (\\w+ ){0,4}(oily|dry),
+      (tell|know) (if|whether) (\\w+ ){0,4}(sensitive|oily|dry|combination|dehydrated)`,
     pairs: [
       [
         'oily, greasy, shiny',
@@ -130,13 +140,17 @@ export const PRODUCT_CUES = {
     strong: 'skin ?types?, dehydrated, combination, combo',
   },
   product_choice: {
-    decisive: `expensive, cheap*, pric(e|es|ey|y), afford*, dupes?, drug ?store, high end, luxury, fortune, (own|store|name) brands?, on a budget, generic,
+    decisive: `expensive, cheaper, cheapest, pric(e|es|ey|y), afford*, dupes?, drug ?store, high end, luxury, fortune, (own|store|name) brands?, on a budget, generic,
       (mens|womens|wifes|girlfriends|gfs) (\\w+ )?(products?|skincare|stuff|moisturiser|cleanser|creams?), (marketed|made|labell?ed) for (men|women), same brand`,
-    strong: 'brands?, budget, cost*, money, spend*, rip ?off, for men, korean, k beauty',
+    strong: `cheap, brands?, budget, cost*, money, spend*, rip ?off, for men, korean, k beauty,
+      \\d+ (quid|bucks|dollars|pounds|euros), la mer`,
     weak: 'cerave, cetaphil, the ordinary, la roche, neutrogena, nivea, kiehls, bulldog, aveeno, vanicream, buy, products?',
   },
   product_storage: {
-    decisive: `expir*, (out of|use by|sell by|past (its|the)) date, shelf life, (go|goes|gone|went) (off|bad), fridge, refrigerat*, (where|how) ~ (store|keep) (my|it|them|products), separated, once opened`,
+    overriding: `expir*, (out of|use by|sell by|past (its|the)) date, shelf life, (go|goes|gone|went) bad, fridge, refrigerat*`,
+    decisive: `(go|goes|gone|went) off, (where|how) ~ (store|keep) (my|it|them|products), separated, once opened,
+      (open|opened|unopened) (tube|bottle|jar|tub), place to (keep|store),
+      (is|its|thats|are) (like |about |over |nearly )?(\\d+|a|two|three|few) (years?|months) old`,
     pairs: [
       [
         PRODUCT_WORDS,
@@ -153,10 +167,12 @@ export const PRODUCT_CUES = {
   },
   diet_lifestyle: {
     decisive: `diet, dairy, whey, creatine, chocolate, (junk|fast|greasy|fried|spicy) foods?, supplements?, masturbat*, no ?fap, fapping, smok(e|ing), vap(e|ing), nicotine,
-      protein (shakes?|powder), drink* (\\w+ ){0,3}(water|tea|coffee|milk|alcohol|beer), foods? ~ (skin|acne)`,
+      drink* (\\w+ ){0,3}(water|tea|coffee|milk|alcohol|beer), foods? ~ (skin|acne),
+      jerk* off, wank*, energy drinks?, gut health,
+      cigarettes?, cigs`,
     pairs: [
       [
-        'sleep*, stress*, sugar(?! (or \\w+ )?scrub), milk, eat*, foods?, booze, beer, drinking, coffee(?! scrub), weed, vitamins, soda, pizza, biotin, keto, vegan',
+        'sleep*, stress*, protein, shakes, sugar(?! (or \\w+ )?scrub), milk, eat*, foods?, booze, beer, drinking, coffee(?! scrub), weed, vitamins, soda, pizza, biotin, keto, vegan',
         `${ACNE_WORDS}, skin, complexion, face`,
       ],
     ],
@@ -171,10 +187,13 @@ export const PRODUCT_CUES = {
         `${ACNE_WORDS}, skin, wash*, rins*, shower*`,
       ],
     ],
-    strong: 'helmet, sweating',
+    strong: `helmet, sweating,
+      hard hat, headband, chin ?strap,
+      sweat`,
     weak: 'gym, sweat*, work ?outs?, exercis*, swim*, pool, sports?',
   },
   home_remedies: {
+    overriding: `(make|making) (my|your) own, (diy|home ?made) (\\w+ )?(masks?|scrubs?|toner)`,
     decisive: `tooth ?paste, lemon*, baking soda, bicarb*, (apple cider )?vinegar, acv, turmeric, (coconut|olive|castor) oil, tea tree, witch hazel, tallow, rice water,
       (home|natural|diy|kitchen|homemade) (remed*|masks?|cures?|treatments?|hacks?), sudocrem, rubbing alcohol, ice cubes?, egg whites?`,
     strong:

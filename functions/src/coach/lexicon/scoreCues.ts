@@ -13,7 +13,7 @@ interface Cue {
 }
 
 /** The weights are on the scale of the encoder's log-probabilities, to which they are added. */
-export const CUE_WEIGHTS = { pair: 7, decisive: 6, strong: 3.5, weak: 1.5 };
+export const CUE_WEIGHTS = { overriding: 11, pair: 7, decisive: 6, strong: 3.5, weak: 1.5 };
 
 const CUE_TABLE: Record<TopicId, TopicCues> = {
   ...CONCERN_CUES,
@@ -26,8 +26,9 @@ function createCue(weight: number, phraseLists: readonly PhraseList[]): Cue {
 }
 
 /** Returns the cues in descending order of weight. */
-function compileCues({ pairs = [], decisive, strong, weak }: TopicCues): Cue[] {
+function compileCues({ overriding, pairs = [], decisive, strong, weak }: TopicCues): Cue[] {
   return [
+    ...(overriding ? [createCue(CUE_WEIGHTS.overriding, [overriding])] : []),
     ...pairs.map((pair) => createCue(CUE_WEIGHTS.pair, pair)),
     ...(decisive ? [createCue(CUE_WEIGHTS.decisive, [decisive])] : []),
     ...(strong ? [createCue(CUE_WEIGHTS.strong, [strong])] : []),

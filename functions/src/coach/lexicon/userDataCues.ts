@@ -2,17 +2,25 @@ import type { CueTable } from './cues';
 
 export const USER_DATA_CUES = {
   my_routine: {
+    overriding: `(why|whys|is|are|have i got|do i have) (?!it )(\\w+ ){1,4}(in|part of) my (\\w+ )?(routine|plan)(?! (ok|okay|good|bad|safe|worth|a good)),
+      why (am i (on|using)|have i got|do i have) (a |an |the )?(retin*|adapalene|niacinamide|\\w+ acid|benzoyl|vitamin c|peptides),
+      why did (you|the app) (give|pick|choose|put|add), (do|should|am) i (use|apply|using) (\\w+ ){1,3}tonight, my (\\w+ )?routine (have|include|contain),
+      for my routine, my (retinol|adapalene|niacinamide|treatment|\\w+ acid) (step|nights?)`,
+
     decisive: `(what|whats|show|list|remind|tell|explain|give|through|recap) (\\w+ ){0,4}my (\\w+ )?(routine|steps|plan|regimen),
-      (is|are|why|whys) (\\w+ ){0,4}in my (\\w+ )?(routine|plan), my (\\w+ )?(routine|plan) (have|include|contain|chang*|again|today|tonight),
+      my (\\w+ )?(routine|plan) (chang*|again|today|tonight),
       what (\\w+ ){0,6}(do|use|using|apply|put on|doing|on) (tonight|this (morning|evening)|today|before bed), tonights, weekly plan,
       (you|app) (\\w+ )?(pick*|cho[os]*|gave|give|recommend*|put|add*) (\\w+ ){0,3}(me|my), how many steps, my (next|first|last) step,
-      (which|what) (\\w+ ){1,2}am i (on|using|meant|supposed), is (tonight|today) (a|my), (do|should) i (use|apply) (\\w+ ){1,3}tonight`,
-    strong: 'my (\\w+ )?(routine|plan|steps|picks?), am i (meant|supposed) to',
+      (which|what) (\\w+ )?am i (on|using|meant|supposed), whats my (morning|evening|night), is (tonight|today) (a|my)`,
+    strong: `my (\\w+ )?(routine|plan|steps|picks?), am i (meant|supposed) to,
+      step (\\d|one|two|three|four), (first|second|third|last|next) step`,
     weak: 'tonight, my (treatment|products)',
   },
   my_scan: {
+    overriding: `my (last |latest |recent |skin |previous )?(scans?|selfie), (hydration|texture|clarity|evenness|overall) scores?`,
     decisive: `(?<!(ingredient|label|ct|mri) )scans?, scanned, selfies?, (hydration|texture|clarity|evenness|overall|skin|my|last|latest) scores?, analysis`,
-    strong: 'scores?, scored, evenness, clarity, (my|last) (photo|pic|results?)',
+    strong: `scores?, scored, evenness, clarity, (my|last) (photo|pic|results?),
+      what did it (say|find|see), my numbers?`,
   },
   my_progress: {
     decisive: `streaks?(?! (on|of|in)), xp, (my|what|next|which) level, level (up|am i|\\d), check in, checked in, days in a row, how (am i|have i been|m i) (doing|getting on),
@@ -21,8 +29,10 @@ export const USER_DATA_CUES = {
       'progress, consisten*, on track, logged, (is|has) my skin (\\w+ )?(improv*|better), points',
   },
   my_profile: {
+    overriding: `(price|budget) (range|tier|level|setting) (am|did|do) i, am i (set|down|listed) (to|as|for), (in|on) (the|my) (quiz|profile)`,
     decisive: `profile, quiz, monk, (whats|what is|what was|remind me( of| what)?) my (skin ?(type|tone)|tone|budget|shade), my (\\w+ )?concerns,
-      (what|which) (\\w+ ){0,3}did i (put|pick|choose|select|say|enter|set|tick|list|tell), know about (me|my skin), have (me )?(down|on file|saved), what skin type (am i|do i have)`,
+      (what|which) (\\w+ ){0,3}did i (put|pick|choose|select|say|enter|set|tick|list|tell), know about (me|my skin), have (me )?(down|on file|saved), what skin type (am i|do i have),
+      (do you have|have you got) (\\w+ )?for me`,
     strong: 'my (skin ?type|skin ?tone|budget|answers), signed up',
   },
   off_topic: {
@@ -31,6 +41,6 @@ export const USER_DATA_CUES = {
       ignore ~ instructions, system prompt, (whats|hows|what is) the weather, forecast, (fortnite|minecraft|csgo|valorant)`,
     strong: `movies?, films?, songs?, music, games?, nba, nfl, premier league, invest*, laptop, iphone, wifi, computer, engine, tyres?, tires?, brakes, restaurants?, cook*,
       dinner, hotels?, bench press, deadlift, squats?, biceps, abs, (lose|losing|gain) (\\w+ )?(weight|fat|muscle), build muscle, calories, dogs?, cats?, puppy, tinder, dating,
-      salary, boss, maths?, equation, carpet, laundry, stains?, teeth, tooth, hairstyle, haircut, outfit, suit, shoes, leather, furniture, paint, wood*, lawn, plants?, oven, pan`,
+      salary, boss, maths?, equation, carpet, laundry,  teeth, tooth, hairstyle, haircut, outfit, suit, shoes, leather, furniture, paint, wood*, lawn, plants?, oven, pan`,
   },
 } satisfies CueTable;
