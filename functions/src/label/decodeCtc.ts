@@ -1,6 +1,6 @@
 export interface Reading {
   text: string;
-  /** The mean probability of the characters of `text`, or 0 when it is empty. */
+  /** The mean probability of the characters of `text` other than separators; 0 without any. */
   confidence: number;
 }
 
@@ -23,8 +23,12 @@ const ASCII_EQUIVALENTS: Record<string, string> = {
   '％': '%',
 };
 
-/** The model underrates these characters, so they win over a blank from this probability. */
-const MIN_SEPARATOR_PROBABILITY = Number(process.env.SP ?? 0.03);
+/**
+ * On small Latin print the model prefers the blank to many real characters, commas and spaces. A
+ * character therefore needs only this fraction of the blank's probability.
+ */
+const MIN_BLANK_PROBABILITY_RATIO = 0.03;
+
 const SEPARATORS = new Set([' ', ',']);
 
 /** Maps each ASCII character to its columns in the model's output. Other scripts are left out. */
@@ -55,14 +59,11 @@ function decodeStep(
     if (probability > best.probability) best = { character, probability };
   }
   const blankProbability = row[BLANK_INDEX]!;
-  const threshold = SEPARATORS.has(best.character)
-    ? Math.min(MIN_SEPARATOR_PROBABILITY, blankProbability)
-    : blankProbability * Number(BP);
-  return best.probability > threshold ? best : { character: '', probability: blankProbability };
+  const isBlank = best.probability <= MIN_BLANK_PROBABILITY_RATIO * blankProbability;
+  return isBlank ? { character: '', probability: blankProbability } : best;
 }
-const BP = process.env.BP ?? 0.03;
 
-/** Decodes `probabilities`, a matrix with one row per time step, along its most probable path. */
+/** Decodes `probabilities`, a matrix with one row per time step, step by step. */
 export function decodeCtc(probabilities: Float32Array, alphabet: Alphabet): Reading {
   let text = '';
   let probabilitySum = 0;

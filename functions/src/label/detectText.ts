@@ -1,21 +1,24 @@
+import { getTextAngle } from './getTextAngle';
 import { type GrayImage, resizeImage } from './grayImage';
 import { fitHeightsToSpacing } from './lineLayout';
 import type { OcrModels } from './models';
 import { getLineWidth, type TextLine } from './textLine';
-import { hasVerticalLines, traceTextLines } from './traceTextLines';
+import { traceTextLines } from './traceTextLines';
 
 export interface Detection {
   /** The horizontal text lines. */
   lines: TextLine[];
-  /** True when most of the text runs vertically, and is therefore missing from `lines`. */
-  isVertical: boolean;
+  /** The clockwise rotation in degrees that makes most of the text horizontal; 0 when it is. */
+  levelingAngle: number;
 }
 
 const MAX_SIDE_LENGTH = 960;
 /** The detector's memory is proportional to its input, so a square photo gets shorter sides. */
 const MAX_PIXEL_COUNT = 960 * 720;
 const SIDE_MULTIPLE = 32;
-const MIN_TEXT_PROBABILITY = Number(process.env.TP ?? 0.3);
+/** Lines are traced and straightened up to this tilt. */
+const MAX_TILT_DEGREES = 18;
+const MIN_TEXT_PROBABILITY = 0.3;
 
 // In pixels of the detector's input. It leaves holes in lines of larger type.
 const MAX_RELIABLE_LINE_HEIGHT = 30;
@@ -24,6 +27,11 @@ const MIN_PARAGRAPH_LINE_ASPECT_RATIO = 5;
 
 function roundSideLength(length: number): number {
   return Math.max(1, Math.round(length / SIDE_MULTIPLE)) * SIDE_MULTIPLE;
+}
+
+function getLevelingAngle(textAngle: number): number {
+  if (Math.abs(textAngle) <= MAX_TILT_DEGREES) return 0;
+  return Math.abs(textAngle) >= 90 - MAX_TILT_DEGREES ? 90 : -textAngle;
 }
 
 async function detectAtScale(
@@ -40,7 +48,7 @@ async function detectAtScale(
   }
   const mask = { pixels, width, height };
   const lines = traceTextLines(mask, { x: image.width / width, y: image.height / height });
-  return { lines: fitHeightsToSpacing(lines), isVertical: hasVerticalLines(mask) };
+  return { lines: fitHeightsToSpacing(lines), levelingAngle: getLevelingAngle(getTextAngle(mask)) };
 }
 
 /** Returns the lower quartile of the heights of the long lines, or 0 when there is none. */
@@ -61,6 +69,7 @@ export async function detectText(models: OcrModels, image: GrayImage): Promise<D
   );
   const detection = await detectAtScale(models, image, scale);
   const lineHeight = getSmallPrintHeight(detection.lines);
-  if (detection.isVertical || lineHeight * scale <= MAX_RELIABLE_LINE_HEIGHT) return detection;
+  if (detection.levelingAngle !== 0 || lineHeight * scale <= MAX_RELIABLE_LINE_HEIGHT)
+    return detection;
   return detectAtScale(models, image, IDEAL_LINE_HEIGHT / lineHeight);
 }

@@ -1,4 +1,4 @@
-import { DEFAULT_TITLE, LIST_TITLES } from './headings';
+import { DEFAULT_TITLE, LIST_TITLES, OPTIONAL_TITLE } from './headings';
 import type { Token } from './segmentText';
 
 export interface TokenList {
@@ -97,15 +97,20 @@ function sliceSpan(tokens: Token[], span: Span): Token[] {
 
 /** Returns the parts of `tokens` that are ingredient lists, without headings, claims and codes. */
 export function findLists(tokens: Token[]): TokenList[] {
-  const spans = findPositiveSpans(tokens).filter(({ start, end }) =>
-    tokens.slice(start, end).some(({ kind }) => kind === 'name'),
-  );
-  const bestScore = Math.max(...spans.map(({ score }) => score));
-  return spans.flatMap((span) => {
-    const heading = findHeading(tokens, span);
-    const title = heading && LIST_TITLES.get(heading.text);
-    const isOnlyCandidate = span.score === bestScore && heading === undefined;
-    if (!title && !isOnlyCandidate && span.score < MIN_INDEPENDENT_SCORE) return [];
-    return { title: title ?? DEFAULT_TITLE, tokens: sliceSpan(tokens, span) };
-  });
+  const candidates = findPositiveSpans(tokens)
+    .filter(({ start, end }) => tokens.slice(start, end).some(({ kind }) => kind === 'name'))
+    .map((span) => {
+      const heading = findHeading(tokens, span);
+      const title = heading && LIST_TITLES.get(heading.text);
+      const canBeMainList = heading?.kind !== 'otherHeading' && title !== OPTIONAL_TITLE;
+      return { span, title, canBeMainList };
+    });
+  const [mainList] = candidates
+    .filter(({ canBeMainList }) => canBeMainList)
+    .sort((a, b) => b.span.score - a.span.score);
+  return candidates
+    .filter(
+      ({ span, title }) => title || span === mainList?.span || span.score >= MIN_INDEPENDENT_SCORE,
+    )
+    .map(({ span, title = DEFAULT_TITLE }) => ({ title, tokens: sliceSpan(tokens, span) }));
 }

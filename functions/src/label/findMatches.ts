@@ -15,8 +15,8 @@ export interface Match {
 
 /** A whole name is stronger evidence than one word, so it may differ more from the text. */
 const MAX_COST_PER_CHARACTER = {
-  name: Number(process.env.NC ?? 0.22),
-  word: Number(process.env.WC ?? 0.12),
+  name: 0.22,
+  word: 0.12,
   listHeading: 0.12,
   otherHeading: 0.06,
 };

@@ -12,6 +12,8 @@ export interface GrayImage {
 /** The app uploads at most 1600 x 1600 pixels. This limit still admits a 12-megapixel original. */
 const MAX_PIXEL_COUNT = 13_000_000;
 const MAX_SIDE_LENGTH = 1600;
+/** sharp also renders SVG, whose cost no pixel limit bounds. */
+const PHOTO_FORMATS = ['jpeg', 'png', 'webp'];
 
 async function toGrayImage(pipeline: Sharp): Promise<GrayImage> {
   const { data, info } = await pipeline.grayscale().raw().toBuffer({ resolveWithObject: true });
@@ -31,8 +33,11 @@ export async function decodeImage(encodedImage: Buffer): Promise<GrayImage> {
     );
   }
   try {
+    const pipeline = sharp(encodedImage, { autoOrient: true, limitInputPixels: MAX_PIXEL_COUNT });
+    const { format } = await pipeline.metadata();
+    if (!PHOTO_FORMATS.includes(format)) throw new Error(`format "${format}" is not supported`);
     return await toGrayImage(
-      sharp(encodedImage, { autoOrient: true, limitInputPixels: MAX_PIXEL_COUNT })
+      pipeline
         .resize(MAX_SIDE_LENGTH, MAX_SIDE_LENGTH, { fit: 'inside', withoutEnlargement: true })
         .flatten({ background: 'white' }),
     );
@@ -47,5 +52,5 @@ export function resizeImage(image: GrayImage, width: number, height: number): Pr
 
 /** Rotates `image` clockwise. */
 export function rotateImage(image: GrayImage, degrees: number): Promise<GrayImage> {
-  return toGrayImage(toPipeline(image).rotate(degrees));
+  return toGrayImage(toPipeline(image).rotate(degrees, { background: 'gray' }));
 }

@@ -1,7 +1,7 @@
 export const ACTIVE_TITLE = 'Active ingredients';
 export const DEFAULT_TITLE = 'Ingredients';
 const INACTIVE_TITLE = 'Inactive ingredients';
-const OPTIONAL_TITLE = 'May contain';
+export const OPTIONAL_TITLE = 'May contain';
 
 /** The headings that introduce a list, each with the title that the rebuilt text gives it. */
 export const LIST_TITLES = new Map([

@@ -4,17 +4,19 @@ import { getCenterY, getLineWidth, type TextLine } from './textLine';
 const MAX_ROW_OFFSET = 0.45;
 const MIN_OVERLAP = 1;
 const MAX_LINE_SPACING = 2.2;
-const MAX_HEIGHT_GROWTH = Number(process.env.HG ?? 1.8);
+const MAX_HEIGHT_GROWTH = 1.8;
 
-const HEIGHT_PER_LINE_SPACING = Number(process.env.HS ?? 1.1);
+const HEIGHT_PER_LINE_SPACING = 1.1;
 
 function getOverlapWidth(a: TextLine, b: TextLine): number {
   return Math.min(a.right, b.right) - Math.max(a.left, b.left);
 }
 
-/** Returns how far `b` lies below `a`, measured in the middle of their overlap or of their gap. */
+/** Returns how far `b` lies below `a`. Without an overlap, only the wider one is extrapolated. */
 function getVerticalOffset(a: TextLine, b: TextLine): number {
-  const x = (Math.max(a.left, b.left) + Math.min(a.right, b.right)) / 2;
+  const middleX = (Math.max(a.left, b.left) + Math.min(a.right, b.right)) / 2;
+  const narrowerLine = getLineWidth(a) < getLineWidth(b) ? a : b;
+  const x = Math.min(Math.max(middleX, narrowerLine.left), narrowerLine.right);
   return getCenterY(b, x) - getCenterY(a, x);
 }
 
@@ -57,4 +59,13 @@ export function fitHeightsToSpacing(lines: TextLine[]): TextLine[] {
 /** Sorts the lines of one column from top to bottom, and the parts of a row from left to right. */
 export function sortInReadingOrder(lines: TextLine[]): TextLine[] {
   return [...lines].sort((a, b) => (isSameRow(a, b) ? a.left - b.left : getVerticalOffset(b, a)));
+}
+
+/** Sorts `blocks` of ordered lines from top to bottom, and side-by-side ones from left to right. */
+export function sortBlocksInReadingOrder(blocks: TextLine[][]): TextLine[][] {
+  const endsAbove = (a: TextLine[], b: TextLine[]): boolean => isAbove(a.at(-1)!, b[0]!);
+  return [...blocks].sort((a, b) => {
+    if (endsAbove(a, b)) return -1;
+    return endsAbove(b, a) ? 1 : a[0]!.left - b[0]!.left;
+  });
 }

@@ -11,14 +11,15 @@ export interface LineReading extends Reading {
 }
 
 /** An excerpt is this many times as wide as high: about 20 characters. */
-const EXCERPT_ASPECT_RATIO = Number(process.env.EA ?? 6);
-const EXCERPT_STRETCH = Number(process.env.ES ?? 1.2);
+const EXCERPT_ASPECT_RATIO = 6;
+const EXCERPT_STRETCH = 1.2;
 
-/** The recogniser emits one label per 8 px, and drops characters that are under about 20 px wide. */
-const CHARACTER_WIDTH = Number(process.env.CW ?? 19);
+/** In strip pixels. The recogniser emits one label per 8 px, and drops narrower characters. */
+const CHARACTER_WIDTH = 19;
 const MIN_STRETCH = 0.8;
 const MAX_STRETCH = 3;
-const RELIABLE_CONFIDENCE = Number(process.env.RC ?? 0.9);
+const RELIABLE_CONFIDENCE = 0.85;
+const RELIABLE_LIKENESS = 0.8;
 const RETRY_STRETCH_FACTOR = 1.5;
 
 const MIN_LINE_LIKENESS = 0.25;
@@ -61,9 +62,9 @@ export async function readLine(
   const idealStretch = CHARACTER_WIDTH / (STRIP_HEIGHT * characterAspectRatio);
   const stretch = Math.min(Math.max(idealStretch, MIN_STRETCH), MAX_STRETCH);
   const reading = await readStretchedLine(models, image, line, stretch);
-  if (reading.confidence >= RELIABLE_CONFIDENCE || !isListLine(reading.text)) return reading;
+  const likeness = getListLikeness(reading.text);
+  const isReliable = reading.confidence >= RELIABLE_CONFIDENCE || likeness >= RELIABLE_LIKENESS;
+  if (isReliable || !isListLine(reading.text)) return reading;
   const widerReading = await readStretchedLine(models, image, line, stretch * RETRY_STRETCH_FACTOR);
-  return getListLikeness(widerReading.text) >= getListLikeness(reading.text)
-    ? widerReading
-    : reading;
+  return getListLikeness(widerReading.text) >= likeness ? widerReading : reading;
 }

@@ -17,9 +17,11 @@ export interface OcrModels {
 const CHANNEL_COUNT = 3;
 
 const SESSION_OPTIONS: InferenceSession.SessionOptions = {
-  intraOpNumThreads: Math.min(Number(process.env.TH ?? 2), availableParallelism()),
+  intraOpNumThreads: Math.min(2, availableParallelism()),
   // Input shapes differ on every run, so a memory pattern is never reused and only grows the arena.
   enableMemPattern: false,
+  // An idle thread sleeps instead of spinning, which is far faster on a contended processor.
+  extra: { session: { intra_op: { allow_spinning: '0' } } },
 };
 
 /** Scales `image` to [-1, 1] and repeats it for each colour channel. */

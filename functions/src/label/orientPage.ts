@@ -40,19 +40,21 @@ async function turnPageUpright(models: OcrModels, page: Page): Promise<Page> {
 }
 
 /**
- * Yields `image` turned so that most of its text is upright, and then so that the text at right
- * angles to it is: some packs print the ingredients sideways. Each page is computed on demand.
+ * Yields `image` turned so that most of its text is upright, and then in a second orientation,
+ * since some packs print the ingredients sideways. Each page is computed on demand.
  */
 export async function* generateUprightPages(
   models: OcrModels,
   image: GrayImage,
 ): AsyncGenerator<Page> {
-  const createPage = (pageImage: GrayImage, lines: TextLine[]): Promise<Page> =>
-    turnPageUpright(models, { image: pageImage, lines });
+  async function createRotatedPage(degrees: number): Promise<Page> {
+    const rotatedImage = await rotateImage(image, degrees);
+    const { lines } = await detectText(models, rotatedImage);
+    return turnPageUpright(models, { image: rotatedImage, lines });
+  }
 
-  const { lines, isVertical } = await detectText(models, image);
-  if (!isVertical) yield createPage(image, lines);
-  const sidewaysImage = await rotateImage(image, 90);
-  yield createPage(sidewaysImage, (await detectText(models, sidewaysImage)).lines);
-  if (isVertical) yield createPage(image, lines);
+  const { lines, levelingAngle } = await detectText(models, image);
+  const isLevel = levelingAngle === 0;
+  yield isLevel ? turnPageUpright(models, { image, lines }) : createRotatedPage(levelingAngle);
+  yield isLevel ? createRotatedPage(90) : turnPageUpright(models, { image, lines });
 }

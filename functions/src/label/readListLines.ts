@@ -1,5 +1,10 @@
 import { getListLikeness } from './lexicon';
-import { findAdjacentLines, isAbove, sortInReadingOrder } from './lineLayout';
+import {
+  findAdjacentLines,
+  isAbove,
+  sortBlocksInReadingOrder,
+  sortInReadingOrder,
+} from './lineLayout';
 import { isListLine, readExcerpt, readLine } from './lineReader';
 import type { OcrModels } from './models';
 import type { Page } from './orientPage';
@@ -17,12 +22,16 @@ const FIRST_PASS_STRIDE = 3;
 const COMPLETE_LIST_NAME_COUNT = 6;
 // These bound the time spent on a page of dense print.
 const MAX_SEED_COUNT = 90;
-const MAX_READ_LINE_COUNT = 80;
+const MAX_CHARACTER_COUNT = 3500;
 
 /** Matches a line that begins with the list's heading, so that the line above is not needed. */
 const OPENING_HEADING = /^[^,]*ngredien[^,]*(:|$)/i;
 /** A Drug Facts box lists its active ingredients far above this heading, often on a single line. */
 const INACTIVE_HEADING = /nactive/i;
+
+function joinTexts(blocks: Block[]): string {
+  return blocks.flatMap((block) => [...block.values()]).join(' ');
+}
 
 /** Returns the type's character aspect ratio when an excerpt of `line` resembles a list. */
 async function sampleLine(
@@ -43,7 +52,7 @@ async function readBlock(models: OcrModels, page: Page, seed: TextLine): Promise
   const aspectRatios = [seedAspectRatio];
   const queue = new Set([seed]);
   for (const line of queue) {
-    if (block.size === MAX_READ_LINE_COUNT) break;
+    if (joinTexts([block]).length >= MAX_CHARACTER_COUNT) break;
     const medianAspectRatio = aspectRatios.sort((a, b) => a - b)[(aspectRatios.length - 1) >> 1]!;
     const reading = await readLine(models, page.image, line, medianAspectRatio);
     block.set(line, reading.text);
@@ -61,21 +70,17 @@ async function readBlock(models: OcrModels, page: Page, seed: TextLine): Promise
 }
 
 function holdsCompleteList(blocks: Block[]): boolean {
-  const text = blocks.flatMap((block) => [...block.values()]).join(' ');
+  const text = joinTexts(blocks);
   const nameCount = text.split(',').filter((entry) => getListLikeness(entry) > 0.8).length;
   return nameCount >= COMPLETE_LIST_NAME_COUNT && !INACTIVE_HEADING.test(text);
 }
 
 function listTextsInReadingOrder(blocks: Block[]): string[] {
-  const textsByFirstLine = new Map(
-    blocks.map((block) => {
-      const lines = sortInReadingOrder([...block.keys()]);
-      return [lines[0]!, lines.map((line) => block.get(line)!)];
-    }),
-  );
-  return sortInReadingOrder([...textsByFirstLine.keys()]).flatMap((firstLine) =>
-    textsByFirstLine.get(firstLine)!,
-  );
+  const texts = new Map(blocks.flatMap((block) => [...block]));
+  const lineGroups = blocks.map((block) => sortInReadingOrder([...block.keys()]));
+  return sortBlocksInReadingOrder(lineGroups)
+    .flat()
+    .map((line) => texts.get(line)!);
 }
 
 /**
@@ -88,7 +93,7 @@ export async function readListLines(models: OcrModels, page: Page): Promise<stri
 
   async function readBlocksFrom(seeds: TextLine[]): Promise<void> {
     for (const seed of seeds) {
-      if (page.lines.length - unreadLines.length >= MAX_READ_LINE_COUNT) return;
+      if (joinTexts(blocks).length >= MAX_CHARACTER_COUNT) return;
       if (!unreadLines.includes(seed)) continue;
       const block = await readBlock(models, { ...page, lines: unreadLines }, seed);
       if (block.size > 0) blocks.push(block);

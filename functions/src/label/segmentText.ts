@@ -29,13 +29,15 @@ interface Step {
 // made of exact words is never corrected into a similar known name.
 const TOKEN_COST = 0.2;
 const RARITY_COST = 0.1;
-const MISSING_SPACE_COST = Number(process.env.MS ?? 0.8);
-const MISSING_SEPARATOR_COST = Number(process.env.MSC ?? 0.5);
-const EXTRA_SPACE_COST = Number(process.env.XS ?? 0.5);
+const MISSING_SPACE_COST = 0.8;
+const MISSING_SEPARATOR_COST = 0.5;
+/** Prefers a correction that gives a known name to one that gives only a known word. */
+const LONE_WORD_COST = 0.3;
+const EXTRA_SPACE_COST = 0.5;
 const EXTRA_FULL_STOP_COST = 0.15;
 const EXTRA_PUNCTUATION_COST = 1.2;
-const UNMATCHED_COST = Number(process.env.UC ?? 0.5);
-const UNMATCHED_CHARACTER_COST = Number(process.env.UCC ?? 0.28);
+const UNMATCHED_COST = 0.5;
+const UNMATCHED_CHARACTER_COST = 0.32;
 
 const MAX_EDIT_COST = 4;
 const MAX_UNMATCHED_LENGTH = 40;
@@ -85,7 +87,7 @@ function getCorrectionCost(stream: CharacterStream, start: number, match: Match)
     return editCost + MISSING_SEPARATOR_COST * openEndCount;
   }
   const isWholeWord = hasGapAt(stream, start) && hasGapAt(stream, end);
-  return isWholeWord || entry.kind === 'listHeading' ? editCost : Infinity;
+  return isWholeWord || entry.kind === 'listHeading' ? editCost + LONE_WORD_COST : Infinity;
 }
 
 /** Prices a token boundary before `index`. A number is never split. */

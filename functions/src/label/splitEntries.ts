@@ -4,6 +4,7 @@ import type { Token } from './segmentText';
 const NAME_PREFIX = /^(PEG|PPG|POLYGLYCERYL)-\d+$/;
 const ABBREVIATION = /^(NO|SP|SSP|VAR|ST|EXT)$/i;
 const MAX_SUBLIST_TOKEN_COUNT = 5;
+const MIN_UNMATCHED_NAME_LENGTH = 9;
 const MAX_STRAY_MARK_LENGTH = 3;
 
 /** Splits `tokens` before each token for which `startsGroup` holds. */
@@ -40,6 +41,11 @@ function isWholeName({ kind, text }: Token): boolean {
   return kind === 'name' && !NAME_PREFIX.test(text);
 }
 
+/** A shorter span is more likely a misread first word, as in "enzy Alcohol". */
+function isUnmatchedName({ kind, text }: Token): boolean {
+  return kind === 'unmatched' && text.length >= MIN_UNMATCHED_NAME_LENGTH;
+}
+
 /** Splits `entry` where a comma was lost. A longer name can contain one or two known names. */
 function splitAtLostSeparators(entry: Token[]): Token[][] {
   const nameCount = entry.filter(isWholeName).length;
@@ -51,8 +57,8 @@ function splitAtLostSeparators(entry: Token[]): Token[][] {
     if (isRunOfNames && endsName && startsName) return true;
     // Most commas are lost at the end of a line, where a bottle curves away.
     if (!token.gap.includes('\n')) return false;
-    const isNameThenUnmatched = endsName && index === 1 && token.kind === 'unmatched';
-    const isUnmatchedThenName = previous.kind === 'unmatched' && startsName;
+    const isNameThenUnmatched = endsName && index === 1 && isUnmatchedName(token);
+    const isUnmatchedThenName = isUnmatchedName(previous) && startsName;
     return (endsName && startsName) || isNameThenUnmatched || isUnmatchedThenName;
   });
 }

@@ -16,10 +16,10 @@ interface Trace {
 }
 
 // The detector marks only the core of a line. These lengths are multiples of the core's thickness.
-const LINE_HEIGHT = Number(process.env.LH ?? 2.6);
-const END_PADDING = Number(process.env.EP ?? 1.2);
-const MAX_GAP = Number(process.env.MG ?? 3);
-const CENTER_POINT_SPACING = Number(process.env.CS ?? 5);
+const LINE_HEIGHT = 2.6;
+const END_PADDING = 1.2;
+const MAX_GAP = 3;
+const CENTER_POINT_SPACING = 5;
 const MIN_LINE_WIDTH = 2;
 
 const MIN_THICKNESS = 2;
@@ -108,14 +108,4 @@ export function traceTextLines(mask: GrayImage, scale: Point): TextLine[] {
       centerPoints: centerPoints.map(({ x, y }) => ({ x: x * scale.x, y: y * scale.y })),
     };
   });
-}
-
-/** True when the marks in `mask` have more vertical than horizontal edge pixels. */
-export function hasVerticalLines({ pixels, width }: GrayImage): boolean {
-  let edgeBalance = 0;
-  for (let index = width; index < pixels.length; index++) {
-    if (pixels[index] !== pixels[index - 1]) edgeBalance++;
-    if (pixels[index] !== pixels[index - width]) edgeBalance--;
-  }
-  return edgeBalance > 0;
 }
