@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { formatCount } from '@domain/text/phrases';
+
+import { Button } from '@/components/Button';
+import { ScreenHeading, Section } from '@/components/Heading';
+import { NavigationBar } from '@/components/NavigationBar';
+import { Reveal } from '@/components/Reveal';
+import { RoutineDiff } from '@/components/routine/RoutineDiff';
+import { saveOrReport } from '@/components/saveOrReport';
+import { Screen } from '@/components/Screen';
+import { Stack } from '@/components/Stack';
+import { showToast } from '@/components/Toast';
+import { formatDate } from '@/copy/dates';
+import { useHaptics } from '@/hooks/useHaptics';
+import type { TapGuard } from '@/hooks/useTapGuard';
+import { useToday } from '@/providers/NowProvider';
+import { useDatabase } from '@/providers/session';
+import type { WeeklyPlan } from '@/store/schemas/weeklyPlan';
+import { acceptPlan, declinePlan } from '@/store/weeklyPlanState';
+
+import { CheckInWeek } from './CheckInWeek';
+import { CurrentRoutines } from './CurrentRoutines';
+
+interface ProposalPageProps {
+  plan: WeeklyPlan;
+  tapGuard: TapGuard;
+}
+
+export function ProposalPage({ plan, tapGuard }: ProposalPageProps): ReactElement {
+  const navigation = useNavigation();
+  const database = useDatabase();
+  const today = useToday();
+  const playHaptic = useHaptics();
+  const { changes, checkIns, summary, weekStart } = plan;
+  const { isBusy, runGuarded } = tapGuard;
+
+  async function handleAccept(): Promise<void> {
+    if (await saveOrReport(acceptPlan(database, plan, today))) playHaptic('routineDone');
+  }
+
+  async function handleDecline(): Promise<void> {
+    if (!(await saveOrReport(declinePlan(database, plan)))) return;
+    showToast('Kept as it is. Your next plan is on Monday.');
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      header={<NavigationBar />}
+      footer={
+        <>
+          <Button label="Accept" isBusy={isBusy} onPress={() => void runGuarded(handleAccept)} />
+          <Button
+            label="Keep current"
+            variant="text"
+            isBusy={isBusy}
+            onPress={() => void runGuarded(handleDecline)}
+          />
+        </>
+      }
+    >
+      <Stack gap="lg">
+        <ScreenHeading
+          label={`Week of ${formatDate(weekStart, 'medium')}`}
+          title={
+            changes.length === 0
+              ? 'No changes needed.'
+              : `${formatCount(changes.length, 'change')} to try.`
+          }
+        />
+        <Reveal>
+          <CheckInWeek
+            endDate={checkIns.at(-1)?.date ?? today}
+            checkIns={checkIns}
+            summary={summary}
+          />
+        </Reveal>
+        <Reveal index={1}>
+          {changes.length > 0 ? (
+            <RoutineDiff changes={changes} />
+          ) : (
+            <Section title="Staying as they are">
+              <CurrentRoutines />
+            </Section>
+          )}
+        </Reveal>
+      </Stack>
+    </Screen>
+  );
+}
