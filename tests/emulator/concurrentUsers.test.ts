@@ -7,7 +7,7 @@ const LABELS_PER_USER = 4;
 
 const isProIndex = (userIndex) => userIndex % 5 === 0;
 const isSensitiveIndex = (userIndex) => userIndex % 2 === 0;
-const getColourName = (userIndex, labelIndex) => `CI ${90000 + userIndex * 10 + labelIndex}`;
+const getColourName = (userIndex, labelIndex) => `CI ${77000 + userIndex * 10 + labelIndex}`;
 
 async function runSession(userIndex) {
   const user = await (isProIndex(userIndex) ? createProUser() : createFreeUser());
