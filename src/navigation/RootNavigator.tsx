@@ -49,7 +49,7 @@ export function RootNavigator(): ReactElement {
     colors: { ...DefaultTheme.colors, background: colors.background },
   };
   return (
-    <NavigationContainer theme={theme} linking={useLinking()}>
+    <NavigationContainer theme={theme} {...useLinking()}>
       <StatusBar style="auto" />
       <BottomSheetModalProvider>
         <Stack.Navigator

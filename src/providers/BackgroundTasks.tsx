@@ -4,6 +4,7 @@ import { useAccountConnection } from '@/api/useAccountConnection';
 import { useHasProfile } from '@/hooks/useRegimen';
 import { useReminderSync } from '@/hooks/useReminderSync';
 import { useSkinScanRecovery } from '@/hooks/useSkinScanRecovery';
+import { useWidgetSync } from '@/hooks/useWidgetSync';
 
 import { useServices } from './services';
 import { useSession } from './session';
@@ -31,5 +32,6 @@ export function BackgroundTasks(): ReactElement | null {
   useOnReachable(() => {
     if (!connection.isSuccess) void connection.refetch();
   });
+  useWidgetSync();
   return useHasProfile() ? <ProfileTasks /> : null;
 }

@@ -13,7 +13,11 @@ async function deleteEntries({ storage }: Services): Promise<void> {
 
 async function clearDevice(services: Services): Promise<void> {
   await deleteEntries(services);
+  services.liveActivities.endAll();
+  services.voice.publish(null);
+  services.voice.acknowledgeLogs(services.voice.listQueuedLogIds());
   await Promise.all([
+    services.widgets.publish(null),
     services.reminders.cancelAll(),
     services.mediaStore.clearCache(),
     services.photos.deleteTemporaryFiles(),
