@@ -1,3 +1,121 @@
-export function ScoreMethodScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+
+import { SCORE_NOISE } from '@domain/contracts/analyzeSkin';
+
+import { ScreenHeading, Section } from '@/components/Heading';
+import type { IconName } from '@/components/Icon';
+import { ListGroup, ListRow } from '@/components/List';
+import { NavigationBar } from '@/components/NavigationBar';
+import { Screen } from '@/components/Screen';
+import { DiagnosisDisclaimer } from '@/components/skin/DiagnosisDisclaimer';
+import { SCORE_LABELS } from '@/copy/skinScan';
+
+interface MethodSection {
+  title: string;
+  rows: { icon: IconName; label: string; description: string }[];
+}
+
+const SECTIONS: MethodSection[] = [
+  {
+    title: 'The method',
+    rows: [
+      {
+        icon: 'scan',
+        label: 'It finds your face',
+        description:
+          'A neural network maps 468 points on it. A photo that is too dark, blurred, far away or turned is refused.',
+      },
+      {
+        icon: 'layers-outline',
+        label: 'It looks at bare skin',
+        description: 'Eyes, brows, lips and facial hair are left out, and shine is set apart.',
+      },
+      {
+        icon: 'contrast-outline',
+        label: 'It measures contrast',
+        description:
+          'Each patch is compared with the skin around it. Your quiz answers shape the advice, never the scores.',
+      },
+    ],
+  },
+  {
+    title: 'The scores',
+    rows: [
+      {
+        icon: 'water-outline',
+        label: SCORE_LABELS.hydration,
+        description:
+          "Fine creases that make skin look dry. A photo can't measure water, so this is only how it looks.",
+      },
+      {
+        icon: 'finger-print-outline',
+        label: SCORE_LABELS.texture,
+        description: 'How much pores and small bumps show.',
+      },
+      {
+        icon: 'sparkles-outline',
+        label: SCORE_LABELS.clarity,
+        description: 'How much spots stand out. You get a level, never a count.',
+      },
+      {
+        icon: 'color-filter-outline',
+        label: SCORE_LABELS.evenness,
+        description: 'How patchy your tone looks.',
+      },
+      {
+        icon: 'speedometer-outline',
+        label: SCORE_LABELS.overall,
+        description: 'The average of the four, from 0 to 100. Higher is smoother and more even.',
+      },
+    ],
+  },
+  {
+    title: 'The limits',
+    rows: [
+      {
+        icon: 'swap-vertical',
+        label: 'Small changes are noise',
+        description: `Two photos of the same skin differ, so a change of up to ${SCORE_NOISE.overall} points overall counts as about the same. Single scores vary a little more.`,
+      },
+      {
+        icon: 'sunny-outline',
+        label: 'Light and camera matter',
+        description:
+          'Use the same place, light and phone each time, with no filter. Compare yourself with yourself, not with others.',
+      },
+      {
+        icon: 'people-outline',
+        label: 'Deeper skin tones',
+        description:
+          "Redness is harder to see from Monk tone 5, so a scan can miss it. We haven't been able to test tones 9 and 10.",
+      },
+      {
+        icon: 'medkit-outline',
+        label: "It can't diagnose anything",
+        description:
+          "It doesn't check moles. See a doctor or dermatologist about anything that changes, bleeds, hurts or won't heal.",
+      },
+    ],
+  },
+];
+
+export function ScoreMethodScreen(): ReactElement {
+  return (
+    <Screen header={<NavigationBar />}>
+      <ScreenHeading
+        title="How scores work"
+        description="A score describes how your skin looks in one photo. The trend over several weeks tells you more than any single number."
+      />
+      {SECTIONS.map(({ title, rows }) => (
+        <Section key={title} title={title}>
+          <ListGroup>
+            {rows.map((row) => (
+              <ListRow key={row.label} {...row} />
+            ))}
+          </ListGroup>
+        </Section>
+      ))}
+      <DiagnosisDisclaimer />
+    </Screen>
+  );
 }
