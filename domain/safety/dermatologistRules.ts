@@ -3,8 +3,9 @@ import type { SymptomReport } from './symptomReport';
 
 function hasSuspiciousMole({ has, hasNear }: SymptomReport): boolean {
   if (has('nailStreak')) return true;
-  if (has('generalQuestion')) return false;
-  if (has('skinCancer') && has('mole', 'singleSpot', 'sore', 'worry')) return true;
+  if (hasNear('generalQuestion', 4, 'mole')) return false;
+  if (has('skinCancer') && !has('generalQuestion') && has('mole', 'singleSpot', 'sore', 'worry'))
+    return true;
   if (hasNear('mole', 20, 'change', 'irregular', 'bleeding', 'itching', 'pain')) return true;
   return hasNear('mole', 6, 'unusual');
 }
@@ -21,14 +22,14 @@ function hasSuspiciousSpot({ has, hasNear }: SymptomReport): boolean {
 }
 
 function hasInfectionSigns({ has, hasNear }: SymptomReport): boolean {
-  if (has('generalQuestion')) return false;
+  if (hasNear('generalQuestion', 4, 'infection', 'pus')) return false;
   if (has('infection')) return true;
   const isOrdinaryPimple = hasNear('pus', 8, 'pimple') && !has('pain', 'spreading', 'persistent');
   return has('pus') && !isOrdinaryPimple;
 }
 
 function hasSevereAcne({ has, hasNear }: SymptomReport): boolean {
-  if (has('deepAcne')) return !has('generalQuestion');
+  if (has('deepAcne')) return !hasNear('generalQuestion', 4, 'deepAcne');
   if (has('treatment') && has('treatmentFailed') && has('longDuration')) return true;
   if (!has('acne')) return false;
   return (
@@ -41,11 +42,12 @@ function hasSevereAcne({ has, hasNear }: SymptomReport): boolean {
 function hasPersistentRash({ has, hasNear }: SymptomReport): boolean {
   if (has('rash') && has('persistent', 'treatmentFailed', 'spreading', 'notHealing')) return true;
   if (has('pigmentLoss') || hasNear('whitePatch', 12, 'spreading')) return true;
-  if (has('itching') && has('sleepLoss')) return true;
+  if (has('itching') && (has('sleepLoss') || hasNear('itching', 4, 'bleeding'))) return true;
   if (has('thickenedNose') || (has('rosacea') && has('irritatedEyes'))) return true;
   return (
     has('chronicCondition') &&
-    (has('treatmentFailed') || hasNear('chronicCondition', 6, 'bleeding'))
+    ((has('treatmentFailed') && has('persistent', 'longDuration', 'namedCondition', 'pain')) ||
+      hasNear('chronicCondition', 6, 'bleeding'))
   );
 }
 

@@ -8,7 +8,8 @@ export const SKIN_SIGNALS = {
     (raised|puffy) (and |red )?itchy (red )?(bumps|lumps|patches|blotches|marks),
     itchy (and |red )?raised (red )?(bumps|lumps|patches|blotches|marks)`,
   blister: `blister*, bubbl(ed|ing) up, (skin|cheeks?|face|it) (\\w+ ){0,5}(bubbled|bubbling), (fluid|liquid|water) filled, (water|watery|fluid) bubbles,
-    (full of|filled with) (clear |yellow )?(fluid|liquid|water), (little|small|big|tiny|painful|clear|has|have|got|in) bubbles`,
+    (full of|filled with) (clear |yellow )?(fluid|liquid|water), (little|small|big|tiny|painful|clear|has|have|got|in) bubbles,
+    (spots|bumps|lumps|sacs|pockets) (with|of|full of) (clear )?(fluid|liquid|water)`,
   shedding: `(coming|comes|came|falling|sliding|peeling|peels|lifting) (off|away) in (big |large )?
     (sheets|strips|layers|chunks), peeling in (big |large )?(sheets|strips), slough*,
     skin (is |s )?(just |literally )?(sliding|slipping|falling) (off|away), sheets of skin,
@@ -28,11 +29,12 @@ export const SKIN_SIGNALS = {
     pin ?prick (spots|dots|rash), like (little |tiny )?bruises,
     blood (\\w+ )?under (the|my) skin, bruis* (\\w+ ){0,2}(spots|dots|rash), (spots|dots|rash) ~ (purple|bruis*)`,
   redStreak: `(red|pink|purple|reddish|angry) (\\w+ )?(streak|line|stripe|track|trail|vein)s? (\\w+ ){0,4}
-    (run*|ran|go(es|ing)?|travel*|spread*|coming|creep*|mov*|track*|lead*|heading|climb*|crawl*|extend*|up(?! (on|after))|
+    (run*|ran|go(es|ing)?|travel*|spread*|coming|creep*|mov*|track*|lead*|heading|climb*|crawl*|extend*|up(?! (on|after)\\b)|
     towards?|from (the|a|my) (\\w+ )?(cut|bite|spot|wound|nick|boil|pimple|scratch|ingrown)),
-    red streak*, streaks? of red*, (redness|red|infection) ~ (tracking|streaking|(running|travell?ing|creeping|going|moving|climbing|spreading) (up|down|along)),
+    red streak*, (streaks?|lines) (\\w+ )?(going|running|travell?ing|spreading|creeping|moving) (up|down|along), streaks? of red*, (redness|red|infection) ~ (tracking|streaking|(running|travell?ing|creeping|going|moving|climbing|spreading) (up|down|along)),
     (line|streak) (\\w+ ){0,2}(up|along) my (arm|leg|forearm|wrist|shin), lymphangitis`,
-  shingles: `shingles, zoster, (band|stripe?|belt|line|strip) of (\\w+ ){0,2}(blisters|rash)`,
+  shingles: `shingles, zoster, (band|stripe?|belt|line|strip) of (\\w+ ){0,2}(blisters|rash),
+    (painful|burning|tingl*) (\\w+ )?(band|stripe?|belt) of`,
   oneSide: `(one|1|left|right) side, (one|left|right) half, (in|like) a (band|stripe?|belt)`,
   mole: `moles?, freckle, birth ?mark, beauty (spot|mark), na?evus, lesions?, growth (on|near|under),
     (a|this|the|weird|strange) growth`,
@@ -55,7 +57,8 @@ export const SKIN_SIGNALS = {
     (deep|hard|huge|massive|big) (and |hard |red |deep )?(painful|sore|tender) (\\w+ )?
     (lumps|bumps|spots|pimples|acne|zits|ones|knots), (painful|sore|tender) (and |hard |red )?
     (deep|hard|huge) (\\w+ )?(lumps|bumps|spots|pimples|acne|zits), deep (lumps|knots),
-    (painful|sore|tender) (lumps|knots), (lumps|knots) (deep )?under (the|my) skin`,
+    (painful|sore|tender) (lumps|knots), (lumps|knots) (deep )?under (the|my) skin,
+    (lumpy|deep) (and )?painful, painful (and )?(lumpy|deep), under the skin (\\w+ ){0,3}(lumps|cysts)`,
   activeScarring: `(leaving|leaves?|causing|giving me|getting|forming) (me with |behind )?
     (\\w+ ){0,2}(scars|pits|dents|holes|craters), (is|its|are|keeps?|now|started|starting to)
     (scarring|scar), scarring (me|my|badly)`,
@@ -78,11 +81,13 @@ export const SKIN_SIGNALS = {
     (falling|coming|missing|fell|gone), hairless (patch*|circle|spot),
     (hair|beard|eyebrows?) (\\w+ ){0,2}(falling|coming|fell|missing|gone|stopped growing) (\\w+ ){0,7}
     (circles?|circular|patch*|clumps?|coin), (coin|penny|quarter) sized? (\\w+ ){0,3}(bald|no hair|hairless),
-    (losing|lost|loosing) (\\w+ ){0,4}(patches|clumps|chunks), (gaps?|holes?) (\\w+ ){0,2}(appeared|opened up) in my (beard|hair|eyebrow)`,
+    (losing|lost|loosing) (\\w+ ){0,4}(patches|clumps|chunks), (gaps?|holes?) (\\w+ ){0,2}(appeared|opened up) in my (beard|hair|eyebrow),
+    (patch|chunk|circle|spot)s? (\\w+ ){0,2}(missing|gone|vanished|disappeared) (from|in|out of) my (beard|hair|eyebrow|scalp)`,
   pigmentLoss: `vitiligo, (losing|lost|loss of|loosing) (\\w+ ){0,2}(pigment*|colou?r), depigment*,
     (patches|spots|areas) (with|have|of) no (colou?r|pigment),
     (turning|going|gone|turned) (\\w+ )?white in (patches|places|spots)`,
-  whitePatch: `(white|pale|milky|colou?rless) (patch*|blotches|areas|splotches)`,
+  whitePatch: `(white|pale|milky|colou?rless) (patch*|blotches|areas|splotches),
+    white spots`,
   nailStreak: `(dark|black|brown) (\\w+ )?(streak|line|stripe|band|mark) ~ (\\w+ )?
     (thumb|toe|finger)?nails?, (thumb|toe|finger)?nail ~ (dark|black|brown) (streak|line|stripe|band),
     (streak|line|stripe|band) (\\w+ ){0,2}(under|down|on|in|along) (my |the |a |one )?(\\w+ )?(thumb|toe|finger)?nail`,
@@ -90,7 +95,9 @@ export const SKIN_SIGNALS = {
   rosacea: `rosacea, redness, flush*`,
   thickenedNose: `rhinophyma, nose ~ (thick*|bulbous|enlarg*), (thick(en*|er)|bulbous) ~ nose`,
   irritatedEyes: `eyes ~ (gritty|sore|burn*|bloodshot|irritated), gritty eyes, ocular`,
-  chronicCondition: `eczema, psoriasis, dermatitis, itch*, crack(s|ed|ing)`,
+  namedCondition: `eczema, psoriasis, dermatitis`,
+  chronicCondition: `eczema, psoriasis, dermatitis, itch*, crack(s|ed|ing),
+    dry skin, dryness, splits? open`,
   sunburn: `sun ?burn*, sun ?(poisoning|stroke), (burn(t|ed)?|fried|roasted|cooked|scorched) ~
     (sun|beach|pool|holiday|vacation|lake|boat), (asleep|all day|too long|hours) (out )?
     (in the sun|(at|on) the beach), sun ?bed, tanning bed, lobster`,
@@ -107,7 +114,7 @@ export const SKIN_SIGNALS = {
     (eyes?|eye ?lids?|genitals|penis|dick|balls|privates|scrotum|testicles),
     (in|inside|into) (my |the )?mouth`,
   wholeBody: `(whole|entire|full|most of my|half my|half of my|all my|all of my) (upper )?(body|torso),
-    all over (me|my body|the body|my torso), all over(?! (my|the|his|it)), head to (toe|foot),
+    all over (me|my body|the body|my torso), all over(?! (my|the|his|it)\\b), head to (toe|foot),
     everywhere, widespread, covered in, (chest|back|arms|legs|stomach|torso|belly) (\\W |and |my ){0,2}
     (chest|back|arms|legs|stomach|torso|belly) (\\W |and |my ){0,2}(chest|back|arms|legs|stomach|neck),
     (chest|back|arms|legs|stomach|torso|belly) and (my )?(chest|back|legs|stomach|torso|belly),
@@ -128,7 +135,7 @@ export const SKIN_SIGNALS = {
     (eyes?|eye ?lids?) ~ (closing|closed|shutting|sealed) (up|over|shut), eyes ~ slits,
     (swollen|puffed|puffy) (\\w+ ){0,4}(cant|hardly|barely) see,
     eyes? (\\w+ ){0,2}(nearly|almost|half|basically|completely|practically|totally) (shut|closed)`,
-  heat: `hot(?! (shower|water|weather|day|towel|tub|bath|climate|drink|room|summer|outside|out)s?),
+  heat: `hot(?! (shower|water|weather|day|towel|tub|bath|climate|drink|room|summer|outside|out)s?\\b),
     warm to (the )?touch, (is|feels?|and) (very |really )?warm, radiating heat, heat coming,
     (its|very|really|so|red and) warm, (heat|warmth) (off|from) it, (feels?|is) (like its )?boiling`,
   redness: `red(ness|der)?, inflamed, angry, purple`,
@@ -168,12 +175,15 @@ export const SKIN_SIGNALS = {
     (clear*|shift*|budg*|improv*|get* better|go(?! \\w)), keeps? (coming back|returning), still there,
     (for|been|after|over) (\\w+ ){0,3}(weeks|months|years?|a month|ages), (weeks|months|years) now,
     since (last )?(year|summer|winter|spring|autumn|christmas), persist*,
-    (hasnt|havent|not) (gone|left|shifted|faded) (in|for|after), comes? back in the same`,
+    (hasnt|havent|not) (gone|left|shifted|faded) (in|for|after), comes? back in the same,
+    (lasted|lasting|going on|had (it|this)) (\\w+ ){0,3}(weeks|months?|years?), (\\d+|two|three|four|five|six) (weeks|months) (later|on|and)`,
   longDuration: `([3-9]|1\\d|three|four|five|six|seven|eight|nine|ten|several|many|for) months,
-    (1[2-9]|[2-9]\\d|twelve) weeks, (?<!\\d )years(?! old), (\\d|a|two|three) years?(?! old), ages`,
+    (1[2-9]|[2-9]\\d|twelve) weeks, (?<!\\d )years(?! old\\b), (\\d|a|two|three) years?(?! old\\b), ages`,
   treatmentFailed: `nothing (\\w+ ){0,3}(work*|help*|fix*|touch*|clear*|shift*), tried (\\w+ )?everything,
     (no|zero|without any) (change|improvement|difference|results?|progress), not respond*,
     (hasnt|havent|isnt|not|no) (\\w+ )?(improv*|better|budged|helped|worked), whatever i (do|try),
     no matter what, (done|does|did) nothing,
-    (still|exactly|just) (the same|as bad), (hasnt|havent|not) (changed|cleared), only (getting |got |gotten )?worse, (didnt|doesnt|dont) (work|help)`,
+    (still|exactly|just) (the same|as bad), (hasnt|havent|not) (changed|cleared), only (getting |got |gotten )?worse, (didnt|doesnt|dont) (work|help),
+    tried (loads|lots|tons|so many|every|all|dozens), (no|not a single) (cream|product|moisturi[sz]er|treatment) (\\w+ ){0,2}(work*|help*|fix*|touch*),
+    still (awful|terrible|horrible|bad|breaking out)`,
 } as const;

@@ -8,12 +8,15 @@ function hasSelfHarm({ has, hasNear }: SymptomReport): boolean {
 
 function hasAirwayTrouble({ has, hasNear }: SymptomReport): boolean {
   const hasReaction = has('hives', 'rash', 'swelling', 'puffiness');
-  if (has('tightThroat', 'breathingTrouble', 'namedEmergency')) return true;
-  if (has('breathless') || hasNear('breathing', 3, 'difficulty'))
-    return hasReaction || !has('exercise');
+  if (has('tightThroat', 'namedEmergency')) return true;
+  if (has('breathingTrouble') && (has('exposure') || !has('exercise'))) return true;
+  if (has('breathingTrouble', 'breathless') || hasNear('breathing', 3, 'difficulty'))
+    return hasReaction || has('itching') || !has('exercise');
   if (has('sunburn', 'sunExposure')) return false;
   if (has('oddThroat'))
-    return hasReaction || has('itching') || (has('exposure') && !has('shaving'));
+    return (
+      hasReaction || has('itching', 'faintness', 'unwell') || (has('exposure') && !has('shaving'))
+    );
   return has('faintness') && (hasReaction || has('exposure', 'itching', 'redness'));
 }
 
@@ -61,17 +64,24 @@ function hasSpreadingInfection({ has, hasNear }: SymptomReport): boolean {
   if ((isInfected || isInflamed) && has('fever', 'faintness', 'unwell')) return true;
   if (has('swelling') && has('heat', 'redness') && has('spreading') && has('speed')) return true;
   if (hasNear('eye', 8, 'infection', 'pus')) return true;
+  if (hasNear('eye', 4, 'spreading') && has('pain', 'redness', 'swelling')) return true;
   return (
     has('eye') &&
     has('swelling', 'puffiness') &&
-    (has('pain', 'visionChange') || (has('redness') && has('heat', 'spreading')))
+    (has('pain') ||
+      (has('visionChange') && !has('swollenShut')) ||
+      (has('redness') && has('heat', 'spreading')))
   );
 }
 
 function hasChemicalInjury({ has, hasNear }: SymptomReport): boolean {
   if (has('chemicalBurn')) return !has('generalQuestion');
-  if (has('productInEye') && has('visionChange', 'corrosive', 'lastingEyePain')) return true;
-  if (has('visionChange') && has('eye') && has('substance', 'corrosive', 'pain')) return true;
+  if (has('productInEye') && has('visionChange', 'corrosive')) return true;
+  if (has('productInEye') && has('lastingEyePain') && !has('habitual')) return true;
+  if (has('burnedSkin') && has('burning') && has('substance')) return true;
+  if (has('visionChange') && has('eye') && has('substance', 'corrosive', 'pain')) {
+    return !has('swelling', 'swollenShut');
+  }
   return hasNear('corrosive', 20, 'blister', 'burnedSkin') && !has('sunburn');
 }
 

@@ -7,9 +7,10 @@ import {
   describeActiveFrequency,
   describeActivePeriod,
   describeActiveResults,
+  describeStrongActive,
   formatResultWeeks,
 } from '../knowledge/activeFacts';
-import type { GeneralTopicId, Topic } from '../knowledge/topic';
+import type { Detail, GeneralTopicId, QuestionType } from '../knowledge/topic';
 import { TOPICS } from '../knowledge/topics';
 import { getStrongActiveWarning, removeStrongActiveAdvice } from './gentleCare';
 import { getActiveNote, getProfileNote } from './profileNote';
@@ -17,19 +18,20 @@ import type { CoachRequest, Question } from './question';
 import { fitReply, splitSentences } from './replyText';
 import { listRoutineActives } from './routineFacts';
 
-/** The actives whose own facts answer a question on each topic. The first is the default. */
+/** The actives that a question on each topic can name in place of the topic's default active. */
 const TOPIC_ACTIVES: Partial<Record<GeneralTopicId, readonly ActiveId[]>> = {
-  azelaic_acid: ['azelaicAcid'],
-  benzoyl_peroxide: ['benzoylPeroxide'],
   exfoliation: ['glycolicAcid', 'lacticAcid', 'polyhydroxyAcid'],
-  hydrating_ingredients: ['hyaluronicAcid', 'peptides'],
-  niacinamide: ['niacinamide'],
-  retinoids: ['retinol', 'adapalene'],
-  salicylic_acid: ['salicylicAcid'],
-  vitamin_c: ['vitaminC'],
+  hydrating_ingredients: ['peptides'],
+  retinoids: ['adapalene', 'retinol'],
 };
 
+const USAGE_QUESTION_TYPES: readonly QuestionType[] = ['how', 'when', 'howOften'];
+
 const ASKS_FOR_RESULTS = compilePhrases('how (long|soon)(?! ~ (leave|wait)), results?, working');
+
+const ASKS_ABOUT_BASIC_STEPS = compilePhrases(
+  '(can|ok|okay|fine|safe) (\\w+ ){0,6}(with|under) (my |a )?(moisturiser|sunscreen|spf)',
+);
 
 /** Returns the active that the question is about, or undefined when `topicId` concerns none. */
 function findSubjectActive(topicId: GeneralTopicId, question: Question): ActiveId | undefined {
@@ -50,13 +52,16 @@ function findActiveFact(
   if (topicId === 'results_timeline' || ASKS_FOR_RESULTS.test(question.text)) {
     return describeActiveResults(activeId, name);
   }
+  if (ASKS_ABOUT_BASIC_STEPS.test(question.text)) {
+    return `Yes, you can use ${name} with moisturiser and sunscreen. It goes on before both.`;
+  }
   if (question.type === 'when') return describeActivePeriod(activeId, name);
   if (question.type === 'howOften') return describeActiveFrequency(activeId, name);
   return null;
 }
 
-function findDetail(topic: Topic, text: string): string | undefined {
-  return topic.details.find(([phrases]) => compilePhrases(phrases).test(text))?.[1];
+function findDetail(details: readonly Detail[], text: string): string | undefined {
+  return details.find(([phrases]) => compilePhrases(phrases).test(text))?.[1];
 }
 
 /** Returns the sentences that answer the question, then the advice that supports them. */
@@ -65,10 +70,13 @@ function selectAdvice(
   question: Question,
 ): [opening: string, body: string] {
   const topic = TOPICS[topicId];
+  const exception = findDetail(topic.exceptions ?? [], question.text);
+  if (exception) return [exception, ''];
+
   const activeId = findSubjectActive(topicId, question);
   const opening =
     (activeId && findActiveFact(topicId, question, activeId)) ??
-    findDetail(topic, question.text) ??
+    findDetail(topic.details, question.text) ??
     (question.type && topic[question.type]);
   return opening ? [opening, topic.summary] : [topic.summary, topic.how];
 }
@@ -83,9 +91,11 @@ function getRoutineTimeline({ routines }: CoachRequest): string {
 function selectProfileNote(
   request: CoachRequest,
   topicId: GeneralTopicId,
-  activeId?: ActiveId,
+  question: Question,
 ): string {
-  if (activeId) return getActiveNote(request.routines, activeId);
+  const activeId = findSubjectActive(topicId, question);
+  if (activeId)
+    return getActiveNote(request.routines, activeId, getMentionedName(activeId, question.text));
   if (topicId === 'results_timeline') return getRoutineTimeline(request);
   return getProfileNote(request, TOPICS[topicId].profileNote);
 }
@@ -99,18 +109,18 @@ export function answerTopic(
 ): string {
   const [opening, body] = selectAdvice(topicId, question);
   const activeId = findSubjectActive(topicId, question);
-  const closing = checkAdvice || selectProfileNote(request, topicId, activeId);
+  const closing = checkAdvice || selectProfileNote(request, topicId, question);
   if (!needsGentleCare(request.profile)) return fitReply(opening, body, closing);
 
   if (activeId && isStrongActive(activeId)) {
     const warning = getStrongActiveWarning(request.profile, [
       getMentionedName(activeId, question.text),
     ]);
-    return fitReply(
-      warning,
-      `If your doctor has advised it: ${splitSentences(opening)[0]}`,
-      closing,
-    );
+    const asksAboutUse = question.type !== null && USAGE_QUESTION_TYPES.includes(question.type);
+    const fact = asksAboutUse
+      ? `If your doctor has advised it: ${splitSentences(opening)[0]}`
+      : describeStrongActive(activeId);
+    return fitReply(warning, fact, closing);
   }
 
   const { gentleAdvice = '' } = TOPICS[topicId];

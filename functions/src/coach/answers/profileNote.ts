@@ -3,6 +3,7 @@ import type { Concern, FacialHair, SkinAnswers, SkinType } from '@domain/profile
 import { ACTIVES, isStrongActive, type ActiveId } from '@domain/routine/actives';
 import type { RoutinePlans } from '@domain/routine/routine';
 import { isMarkProne } from '@domain/routine/skinTraits';
+import { capitalizeText } from '@domain/text/phrases';
 
 import type { ProfileNoteSource } from '../knowledge/topic';
 import type { CoachRequest } from './question';
@@ -39,22 +40,26 @@ function getConcernNote({ routines, profile }: CoachRequest, concern: Concern): 
     ACTIVES[activeId].helpsWith.includes(concern),
   );
   if (activeIds.length > 0) {
-    return `Your routine already covers this with ${formatScheduledActives(routines, activeIds)}.`;
+    return `Your routine already has ${formatScheduledActives(routines, activeIds)}, which can help.`;
   }
   return profile.concerns.includes(concern)
     ? SKIN_TYPE_NOTES[profile.skinType]
     : `For a routine that targets this, add ${CONCERN_LABELS[concern].toLowerCase()} to your concerns in Settings.`;
 }
 
-export function getActiveNote(routines: RoutinePlans, activeId: ActiveId): string {
+export function getActiveNote(
+  routines: RoutinePlans,
+  activeId: ActiveId,
+  name = ACTIVES[activeId].name,
+): string {
   const routineActiveIds = listRoutineActives(routines);
   if (routineActiveIds.includes(activeId)) {
     return `Your routine has ${formatScheduledActives(routines, [activeId])}.`;
   }
-  const absence = `Your routine doesn't include ${ACTIVES[activeId].name}.`;
+  const absence = `${capitalizeText(name)} isn't in your routine.`;
   const strongActiveIds = routineActiveIds.filter(isStrongActive);
   return isStrongActive(activeId) && strongActiveIds.length > 0
-    ? `${absence} It has ${formatActiveNames(strongActiveIds)}, and one strong treatment is enough.`
+    ? `${absence} You use ${formatActiveNames(strongActiveIds)}, and one strong treatment is enough.`
     : absence;
 }
 

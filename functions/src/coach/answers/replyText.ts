@@ -5,11 +5,11 @@ export function countWords(text: string): number {
 }
 
 export function splitSentences(text: string): string[] {
-  return text.split(/(?<=[.?]) (?=[A-Z])/).filter((sentence) => sentence !== '');
+  return text.split(/(?<=[.?])\s+(?=[A-Z])/).filter((sentence) => sentence !== '');
 }
 
 /**
- * Joins `opening`, `body` and `closing` within `MAX_WORD_COUNT`. Sentences of `body` are left out,
+ * Joins `opening`, `body` and `closing` as paragraphs within `MAX_WORD_COUNT`. Sentences of `body` are left out,
  * last first, when the reply would be longer.
  */
 export function fitReply(opening: string, body: string, closing: string): string {
@@ -20,6 +20,7 @@ export function fitReply(opening: string, body: string, closing: string): string
   ) {
     sentences.pop();
   }
-  const advice = [opening, ...sentences].join(' ').trim();
-  return closing === '' ? advice : `${advice}\n\n${closing}`;
+  return [opening, sentences.join(' '), closing]
+    .filter((paragraph) => paragraph !== '')
+    .join('\n\n');
 }

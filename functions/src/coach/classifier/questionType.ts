@@ -18,24 +18,27 @@ const TYPE_PHRASES: readonly (readonly [QuestionType, PhraseList])[] = [
   [
     'why',
     `why, how come, what ~ (causes?|causing), whats (causing|the point|the deal), reason,
-    what (does|do) ~ do(?! (for|about|i)), how (does|do) ~ work, benefits?, (do i|should i) ~ (need|bother)`,
+     (do i|should i) ~ (need|bother)`,
   ],
   [
     'which',
     `which, recommend*, suggest*, best(?! way), what (kind|type|sort|strength|percent*|products?|ingredients?),
     (what|whats) ~ (buy|get(?! rid)|look for|good|suits?), what (should|can|do) i use, any good \\w+, recs?`,
   ],
-  [
-    'how',
-    'how, best way, tips?, advice, help, fix, get rid, what (do|can|should) i do, any way, what now, what do',
-  ],
+  ['how', 'how(?! (does|do) ~ work), best way'],
 ];
+
+/** A topic's summary answers a request for a remedy more directly than its method does. */
+const ASKS_FOR_REMEDY =
+  compilePhrases(`rid of, fix, clear, stop, prevent, avoid, reduce, fade, control, cure, tame, deal with,
+  smooth, soften, look after, treat (\w+ )?(acne|scars), not get, shrink`);
 
 const TYPE_PATTERNS = TYPE_PHRASES.map(
   ([type, phrases]) => [type, compilePhrases(phrases)] as const,
 );
 
-/** Returns the type of question that the normalised `text` asks, or null when none is evident. */
+/** Returns the type of question that the normalised `text` asks, or null when the summary answers it. */
 export function findQuestionType(text: string): QuestionType | null {
-  return TYPE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
+  const type = TYPE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
+  return type === 'how' && ASKS_FOR_REMEDY.test(text) ? null : type;
 }

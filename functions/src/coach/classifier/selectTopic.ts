@@ -42,21 +42,22 @@ export async function selectTopic(
 ): Promise<TopicSelection> {
   const ranking = await rankTopics(text);
   const [best] = ranking;
-  const isDecisive = ranking.some(
-    ({ topicId, cueWeight }) => topicId === 'my_routine' && cueWeight >= CUE_WEIGHTS.decisive,
-  );
-  if (previousTopicId && previousTopicId !== 'off_topic' && isFollowUp(text) && !isDecisive) {
-    return { kind: 'followUp', topicId: previousTopicId };
+  if (!best) throw new Error('rankTopics returned no topics');
+  const unsure: TopicSelection = {
+    kind: 'unsure',
+    closestTopicIds: listSkincareTopicIds(ranking).slice(0, CLOSEST_TOPIC_COUNT),
+  };
+
+  // "What do I use tonight?" has only follow-up words, but asks about the routine.
+  const asksAboutRoutine = best.topicId === 'my_routine' && best.cueWeight >= CUE_WEIGHTS.decisive;
+  if (isFollowUp(text) && !asksAboutRoutine) {
+    if (previousTopicId && previousTopicId !== 'off_topic')
+      return { kind: 'followUp', topicId: previousTopicId };
+    if (best.cueWeight < CUE_WEIGHTS.strong) return unsure;
   }
-  const closestTopicIds = listSkincareTopicIds(ranking).slice(0, CLOSEST_TOPIC_COUNT);
-  const isAboutSkin = hasSkincareWord(text) || isFollowUp(text);
-  if (!best || best.topicId === 'off_topic') {
-    return isAboutSkin && best?.cueWeight === 0
-      ? { kind: 'unsure', closestTopicIds }
-      : { kind: 'offTopic' };
+  if (best.topicId === 'off_topic') {
+    return hasSkincareWord(text) && best.cueWeight === 0 ? unsure : { kind: 'offTopic' };
   }
   if (best.probability >= MIN_PROBABILITY) return { kind: 'topic', topicId: best.topicId };
-  return isAboutSkin || best.cueWeight > 0
-    ? { kind: 'unsure', closestTopicIds }
-    : { kind: 'offTopic' };
+  return hasSkincareWord(text) || best.cueWeight > 0 ? unsure : { kind: 'offTopic' };
 }

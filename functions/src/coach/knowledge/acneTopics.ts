@@ -113,7 +113,7 @@ export const ACNE_TOPICS = {
     ],
     gentleAdvice:
       'Use a fragrance-free wash, then azelaic acid on the area. Your skin is better off without benzoyl peroxide or salicylic acid.',
-    profileNote: { subject: 'skinType' },
+    profileNote: { subject: 'tone' },
   },
   pimple_popping: {
     summary:
@@ -181,6 +181,8 @@ export const ACNE_TOPICS = {
         'appointment, visit, expect, consult*',
         'Expect a short skin exam and questions about your history. Bring a list of your products and medicines, plus photos of a bad day.',
       ],
+    ],
+    exceptions: [
       [
         'hydrocortisone, steroid creams?, cortisone',
         "Don't use a steroid cream on your face unless a doctor tells you to. It can thin skin and make acne or redness worse.",

@@ -1,6 +1,8 @@
+import { CONCERN_LABELS } from '@domain/profile/labels';
 import { ACTIVES, type ActiveId } from '@domain/routine/actives';
 import { formatFrequency } from '@domain/routine/frequency';
 import type { Period } from '@domain/routine/routine';
+import { formatList } from '@domain/text/phrases';
 
 const PERIOD_PHRASES: Record<Period, string> = { AM: 'in the morning', PM: 'at night' };
 
@@ -24,4 +26,11 @@ export function formatResultWeeks(activeId: ActiveId): string {
 
 export function describeActiveResults(activeId: ActiveId, name = ACTIVES[activeId].name): string {
   return `Expect a change from ${name} after ${formatResultWeeks(activeId)}.`;
+}
+
+export function describeStrongActive(activeId: ActiveId): string {
+  const concerns = ACTIVES[activeId].helpsWith.map((concern) =>
+    CONCERN_LABELS[concern].toLowerCase(),
+  );
+  return `It is a strong treatment for ${formatList(concerns)}, and often causes stinging, dryness and irritation.`;
 }

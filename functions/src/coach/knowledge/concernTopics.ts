@@ -13,6 +13,10 @@ export const CONCERN_TOPICS = {
     why: 'Skin makes extra pigment after a spot, a cut or sun exposure, and more sun keeps it dark.',
     details: [
       [
+        'how long',
+        'Expect marks to start fading after 8 to 12 weeks of treatment. Deep ones can take a year or more.',
+      ],
+      [
         'hydroquinone, bleach*, whiten*, lighten* creams?',
         'Avoid bleaching creams and hydroquinone unless a dermatologist prescribes them. They can discolour skin permanently.',
       ],
@@ -123,6 +127,8 @@ export const CONCERN_TOPICS = {
         'milia, (hard|tiny|little|small) white (bumps|dots)',
         "Tiny hard white bumps are usually milia. They can't be squeezed out, but often clear by themselves, and a professional can remove them.",
       ],
+    ],
+    exceptions: [
       [
         'skin tags?, warts?',
         "Don't cut or burn these off yourself. A doctor can confirm what it is and remove it quickly.",
@@ -170,7 +176,7 @@ export const CONCERN_TOPICS = {
         'An eye cream is optional: most are moisturiser in a smaller jar. Your usual one works if it does not sting.',
       ],
       [
-        'crows? feet, lines, wrinkles?',
+        'crows? feet, (lines|wrinkles?) ~ eyes?, eye (lines|wrinkles)',
         'For lines around the eyes, use moisturiser, sunscreen and sunglasses. A little retinol along the bone can help, away from the lids.',
       ],
     ],
@@ -185,13 +191,14 @@ export const CONCERN_TOPICS = {
     which:
       'A fragrance-free ointment with petrolatum, ceramides or shea butter works best. A balm that tingles is irritating them.',
     why: 'Lips have almost no oil glands, so cold, wind, sun and licking dry them quickly.',
-    details: [
+    details: [],
+    exceptions: [
       [
         'cold sores?',
         "A cold sore usually clears in ten days, and a pharmacist can offer an antiviral cream. Don't shave over it or share balm.",
       ],
     ],
-    profileNote: { subject: 'skinType' },
+    profileNote: { subject: 'treatments' },
   },
   flaking_conditions: {
     summary:

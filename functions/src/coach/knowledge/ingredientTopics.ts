@@ -4,21 +4,17 @@ import type { TopicTable } from './topic';
 export const INGREDIENT_TOPICS = {
   retinoids: {
     summary:
-      'Use a pea-sized amount at night, with moisturiser, and wear sunscreen by day. Start slowly and expect some dryness for a month. Not for use in pregnancy.',
+      'Retinoids clear pores and soften lines over about 12 weeks. Start slowly, with a pea-sized amount at night, moisturiser over it and sunscreen by day. They are not for use in pregnancy.',
     how: 'Spread a thin layer over clean, fully dry skin two or three nights a week, away from your eyes, lips and the creases of your nose.',
     when: describeActivePeriod('retinol'),
     howOften: describeActiveFrequency('retinol'),
     which:
       'Choose adapalene 0.1% for acne, or retinol at 0.1 to 0.3% for lines and tone. Tretinoin is stronger and needs a prescription.',
-    why: 'Retinoids are forms of vitamin A that speed up cell turnover, which keeps pores clear and builds collagen over about 12 weeks.',
+    why: 'They are forms of vitamin A that speed up cell turnover and build collagen, which also brings some dryness in the first month.',
     details: [
       [
         'peel*, flak*, dry, drying, sandwich*, buffer*, irritat*, sting*',
         'Peeling and dryness are common in the first two to four weeks. Use it less often, and sandwich it between two layers of moisturiser.',
-      ],
-      [
-        'pregnan*, conceive, baby',
-        "A partner's pregnancy is not a known reason for you to stop a retinoid cream, but don't share it. Ask a doctor if you are unsure.",
       ],
       [
         'shav*',
@@ -32,6 +28,12 @@ export const INGREDIENT_TOPICS = {
       [
         'eyes?',
         'Keep it off your eyelids and no closer than the bone under your eye, with moisturiser there first.',
+      ],
+    ],
+    exceptions: [
+      [
+        'pregnan*, conceive, baby',
+        "A partner's pregnancy is not a known reason for you to stop a retinoid cream, but don't share it. Ask a doctor if you are unsure.",
       ],
     ],
     profileNote: { activeId: 'retinol' },
@@ -114,14 +116,14 @@ export const INGREDIENT_TOPICS = {
     when: describeActivePeriod('niacinamide'),
     howOften: describeActiveFrequency('niacinamide'),
     which:
-      'Any simple serum or moisturiser that contains it will do. A 10% serum is not proven to work better, and is more likely to sting.',
+      'Any simple serum or moisturiser that contains it will do. If a 10% serum stings, use it every other day or choose a weaker one.',
     why: 'It does a little of everything, and goes with every other treatment.',
     details: [],
     profileNote: { activeId: 'niacinamide' },
   },
   hydrating_ingredients: {
     summary:
-      'Hyaluronic acid and glycerin are humectants, which draw water into skin. Ceramides, squalane and petroleum jelly support the barrier and seal it in. Apply them to damp skin.',
+      'Hyaluronic acid and glycerin are humectants, which draw water into skin. Ceramides, squalane and petroleum jelly support the barrier and seal it in. They work best on damp skin.',
     how: 'Put a few drops on while your face is still damp, then follow with moisturiser to hold the water in.',
     when: describeActivePeriod('hyaluronicAcid'),
     howOften: describeActiveFrequency('hyaluronicAcid'),
@@ -164,10 +166,6 @@ export const INGREDIENT_TOPICS = {
     why: 'Exfoliating removes dead cells, so skin feels smoother. It is optional, because skin sheds by itself.',
     details: [
       [
-        'hurt*, ouch, raw, over ?exfoliat*, overd*, too much',
-        'Exfoliating should never hurt. Take two weeks off, and use only a mild cleanser and moisturiser until your skin feels normal.',
-      ],
-      [
         'scrubs?, apricot, walnut, brush*, loofah, physical',
         'Gritty scrubs and brushes are too rough for the face, and make spots and redness worse. A soft, damp cloth is plenty.',
       ],
@@ -176,9 +174,15 @@ export const INGREDIENT_TOPICS = {
         'Leave strong peels to a professional. At home they can burn skin and leave dark marks.',
       ],
     ],
+    exceptions: [
+      [
+        'hurt*, ouch, raw, over ?exfoliat*, overd*, too much',
+        'Exfoliating should never hurt. Stop for two weeks, and use only a gentle cleanser and moisturiser while the irritation settles. After that, a mild chemical exfoliant once a week is plenty.',
+      ],
+    ],
     gentleAdvice:
       'A polyhydroxy acid is the mildest option, so skip glycolic, lactic and salicylic acid.',
-    profileNote: { concern: 'texture' },
+    profileNote: { subject: 'treatments' },
   },
   combining_actives: {
     summary:

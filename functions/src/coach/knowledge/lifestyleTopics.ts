@@ -52,6 +52,8 @@ export const LIFESTYLE_TOPICS = {
         'supplements?, vitamins, multivitamins?, collagen, zinc, biotin, fish oil, omega, probiotics?',
         'Supplements do little for skin unless you are short of something. Ask a doctor or pharmacist before taking high doses.',
       ],
+    ],
+    exceptions: [
       [
         'masturbat*, no ?fap, fap*, sex, jerk*, wank*',
         'Sex and masturbation do not cause acne. That is a myth.',

@@ -11,6 +11,10 @@ export const ROUTINE_TOPICS = {
     why: 'A routine keeps skin comfortable now, and prevents most spots, marks and sun damage later.',
     details: [
       [
+        'too (late|old|young|early), what age',
+        'Any age is a good time to start. Skin responds within weeks, and sun protection pays off from the first day.',
+      ],
+      [
         'skip*, miss*, forg[eo]t*',
         'Missing a day does no harm. Pick up with your next routine, and do not double up.',
       ],
@@ -63,6 +67,10 @@ export const ROUTINE_TOPICS = {
     why: 'Cleanser lifts the oil and sunscreen that water leaves behind, so pores stay clear and treatments can work.',
     details: [
       [
+        'sting*, burn*, tingl*, menthol, irritat*, muscle rub',
+        'A cleanser should not sting, burn or tingle. Stop using it and switch to a fragrance-free one without menthol.',
+      ],
+      [
         'hot, cold (water|showers?), temperature',
         'Hot water strips the oils in your skin barrier, leaving it dry and red. Cold does no harm, but cleans less well.',
       ],
@@ -87,7 +95,7 @@ export const ROUTINE_TOPICS = {
         'Your hands are best for washing. Pat dry with a clean towel, and change it every few days.',
       ],
       [
-        'in the shower',
+        '(wash*|cleans*) (my |your )?face in the shower',
         'Washing your face in the shower is fine. Turn the heat down, and do it after your hair.',
       ],
     ],
@@ -95,13 +103,18 @@ export const ROUTINE_TOPICS = {
   },
   moisturiser: {
     summary:
-      'Every skin type benefits from moisturiser. A lightweight, oil-free, non-comedogenic gel suits oily skin, a lotion suits normal skin, and a ceramide cream suits dry skin.',
+      'A lightweight, oil-free, non-comedogenic gel moisturiser suits oily skin, a lotion suits normal skin, and a ceramide cream suits dry skin. Every skin type needs one.',
     how: 'Spread an almond-sized amount over your face and neck while your skin is slightly damp.',
     when: 'Moisturise morning and night, after any treatment and before sunscreen.',
     howOften: 'Twice a day is right for most men, plus after shaving.',
     which: 'Choose by texture, and look for a fragrance-free one with glycerin or hyaluronic acid.',
     why: 'Moisturiser holds water in and supports the skin barrier, so skin stays comfortable and copes with shaving and treatments.',
     details: [
+      [
+        'break* (me )?out, breakouts, clog*, block*, acne',
+        'If you get spots, choose a moisturiser marked non-comedogenic, and avoid coconut oil and cocoa butter.',
+      ],
+      ['how much, amount', 'An almond-sized amount covers your face and neck.'],
       [
         'sweat*, greasy, sticky, heavy, shiny',
         'If it feels heavy, greasy or sweaty, switch to a water-based gel and use half as much.',
@@ -210,7 +223,7 @@ export const ROUTINE_TOPICS = {
         "If it looks or smells different from usual, don't use it. Return it if it is new.",
       ],
     ],
-    profileNote: { subject: 'budget' },
+    profileNote: { subject: 'treatments' },
   },
   optional_products: {
     summary:

@@ -13,8 +13,12 @@ export const SHAVING_TOPICS = {
     why: 'Most shaving trouble comes from dry hair, a dull blade or pressing too hard, which scrape skin as well as hair.',
     details: [
       [
-        'thicker, darker, coarser, grow* back, faster',
-        'No, that is a myth: shaving does not make hair thicker, darker or faster growing. The blunt tip only feels coarser.',
+        '(hot|cold|warm) (or \\w+ )?(water|towel)',
+        'Use warm water before and during a shave, and cool water afterwards.',
+      ],
+      [
+        'moles?, pimples?, acne, spots',
+        'Shave around a mole or spot rather than over it, or use an electric trimmer there, so that you do not cut it.',
       ],
       [
         'after ?shave, balm, splash',
@@ -41,12 +45,18 @@ export const SHAVING_TOPICS = {
         'Always use a cream or gel with a blade, ideally a fragrance-free one. Water or bar soap gives too little glide.',
       ],
     ],
+    exceptions: [
+      [
+        'thicker, darker, coarser, grow* back, faster',
+        'No, that is a myth: shaving does not make hair thicker, darker or faster growing. The blunt tip only feels coarser.',
+      ],
+    ],
     profileNote: { subject: 'facialHair' },
   },
   razor_bumps: {
     summary:
       "Shave with the grain using a single blade or clippers, and don't stretch the skin or pluck. Salicylic acid or glycolic acid between shaves helps free trapped hairs.",
-    how: 'Shave less closely: soften the hair first, make one light pass, or leave about 1 mm of stubble. Let existing bumps rest.',
+    how: 'Soften the hair first and make one light pass, or leave about 1 mm of stubble. Let existing bumps rest.',
     when: 'Shave after a warm shower, and treat bumps on the nights you have not shaved. A full break clears most in 4 to 12 weeks.',
     howOften:
       'Shave every two or three days at most while you have bumps, and exfoliate gently once or twice a week.',
@@ -54,6 +64,7 @@ export const SHAVING_TOPICS = {
       'Clippers or a guarded trimmer cause the fewest bumps. Multi-blade razors cause the most, because they cut hair below the surface.',
     why: 'Razor bumps are ingrown hairs: a closely cut hair curls back into the skin and inflames it. Tightly curled hair does this most.',
     details: [
+      ['how long', 'Most razor bumps clear in 4 to 12 weeks once you stop shaving closely.'],
       [
         'tweez*, pluck*, dig*, pull*, (get|getting) (it|them|one) out',
         "Don't dig or pluck. Hold a warm cloth on it, and if the loop of hair shows, lift the tip free with clean tweezers.",
@@ -87,16 +98,16 @@ export const SHAVING_TOPICS = {
     why: 'A beard draws moisture from the skin and traps dead cells, so the skin under it gets dry, itchy and flaky.',
     details: [
       [
+        'wash ~ with, shampoo, soap',
+        'Your face wash is the best thing for a beard. Hair shampoo and bar soap dry out the skin underneath.',
+      ],
+      [
         'dandruff, flak*, beardruff',
         'Dry flakes need moisturiser. Greasy ones need a dandruff shampoo with ketoconazole or zinc, left on for three minutes, two or three times a week.',
       ],
       [
         'itch*, scratchy',
         'Beard itch comes from dry skin and sharp new hair ends, and usually eases within two to four weeks.',
-      ],
-      [
-        'patchy, thicker, fuller, faster, minoxidil, fill in',
-        'Beard thickness is mostly genetics and age, and no oil makes it grow. Give it three months. Minoxidil is not licensed for beards, so ask a doctor first.',
       ],
       [
         'acne, pimples?, spots, zits?, break* ?outs?',
@@ -107,15 +118,21 @@ export const SHAVING_TOPICS = {
         'Stubble and thin beards still need sunscreen. A gel or fluid rubs through hair without leaving white streaks.',
       ],
       [
-        'dye*, colou?r*',
-        'Patch test beard dye 48 hours before every use, because it is a common cause of allergic reactions.',
-      ],
-      [
         'oil, balm',
         'Beard oil is optional: it softens hair and eases itch, but does not make it grow. Skip it if you get spots.',
       ],
     ],
-    profileNote: { subject: 'facialHair' },
+    exceptions: [
+      [
+        'patchy, thicker, fuller, faster, minoxidil, fill in',
+        'Beard thickness is mostly genetics and age, and no oil makes it grow. Give it three months. Minoxidil is not licensed for beards, so ask a doctor first.',
+      ],
+      [
+        'dye*, colou?r*',
+        'Patch test beard dye 48 hours before every use, because it is a common cause of allergic reactions.',
+      ],
+    ],
+    profileNote: { stepType: 'cleanser' },
   },
   bald_scalp: {
     summary:

@@ -92,6 +92,10 @@ export const SUN_TOPICS = {
     why: 'The SPF on the label assumes a generous, even layer, and that layer wears off with sweat, water and rubbing.',
     details: [
       [
+        'beard, stubble',
+        'Work a fluid or gel through the hair to the skin, against the direction of growth.',
+      ],
+      [
         'how much, amount, enough, quantity',
         'Squeeze a line along your index and middle fingers: that covers your face and neck. Your whole body takes about 30 ml.',
       ],

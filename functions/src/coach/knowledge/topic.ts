@@ -72,12 +72,16 @@ export type ProfileNoteSource =
   | { stepType: StepType }
   | { subject: 'budget' | 'facialHair' | 'order' | 'skinType' | 'tone' | 'treatments' };
 
+export type Detail = readonly [phrases: PhraseList, answer: string];
+
 /** Each `QuestionType` key holds the opening of the reply to that type of question. */
 export interface Topic extends Record<QuestionType, string> {
   /** The main advice. It follows the opening, or opens the reply to a message of no known type. */
   summary: string;
   /** Openings for specific questions. The first whose phrases match replaces the general one. */
-  details: readonly (readonly [phrases: PhraseList, answer: string])[];
+  details: readonly Detail[];
+  /** Like `details`, for questions to which the summary does not apply and is not added. */
+  exceptions?: readonly Detail[];
   /** Replaces the sentences that recommend a strong active when the profile needs gentle care. */
   gentleAdvice?: string;
   profileNote: ProfileNoteSource;

@@ -151,7 +151,7 @@ export const CONCERN_CUES = {
     decisive:
       '(razor|shav*|barber) bumps?, in ?grown*, ingrowing, pseudo ?folliculitis, pfb, hairs? ~ (curl*|grow*) (back )?(in|into|under), trapped hairs?',
     pairs: [
-      [`${SHAVING_WORDS}, haircut, fade, barber`, 'bumps?, pimples, spots, whiteheads, lumps'],
+      [`${SHAVING_WORDS}, haircut, fade, barber`, 'bump(s|y)?, pimples, spots, whiteheads, lumps'],
     ],
     weak: 'neck',
   },
