@@ -12,12 +12,14 @@ import {
   type Point,
 } from './landmarks';
 import type { RgbImage } from './photo';
-import { computeMean, computeQuantile, type Plane } from './plane';
+import { computeMean, computeQuantile, type Plane, type Size } from './plane';
 import { drawRegion } from './regions';
 
 const MIN_EYE_SPAN_PIXELS = 140;
 /** A second face below this fraction of the eye span of the first is in the background. */
 const MIN_SECOND_FACE_SIZE_RATIO = 0.5;
+/** About 35 degrees. The mesh fits poorly on a head that is tilted further. */
+const MAX_ROLL_RADIANS = 0.6;
 const MAX_YAW_OFFSET = 0.3;
 const MAX_PITCH_OFFSET = 0.2;
 /** The position of the nose tip between forehead and chin on a level head. */
@@ -48,7 +50,19 @@ function isTurnedAway(landmarks: Landmarks): boolean {
   const yawOffset = getNosePosition(landmarks, across, leftFaceEdge, rightFaceEdge) - 0.5;
   const pitchOffset =
     getNosePosition(landmarks, down, foreheadTop, chinBottom) - LEVEL_NOSE_POSITION;
-  return Math.abs(yawOffset) > MAX_YAW_OFFSET || Math.abs(pitchOffset) > MAX_PITCH_OFFSET;
+  return (
+    Math.abs(Math.atan2(across.y, across.x)) > MAX_ROLL_RADIANS ||
+    Math.abs(yawOffset) > MAX_YAW_OFFSET ||
+    Math.abs(pitchOffset) > MAX_PITCH_OFFSET
+  );
+}
+
+/** The forehead and chin may be cut off in a close-up, but both eyes and the nose must be visible. */
+function isInsidePhoto(landmarks: Landmarks, { width, height }: Size): boolean {
+  const { leftEyeOuterCorner, rightEyeOuterCorner, noseTip } = LANDMARK_INDICES;
+  return [leftEyeOuterCorner, rightEyeOuterCorner, noseTip]
+    .map((index) => getLandmark(landmarks, index))
+    .every(({ x, y }) => x >= 0 && x < width && y >= 0 && y < height);
 }
 
 /** The detector can return one face twice, so a second face must lie outside the first. */
@@ -66,7 +80,9 @@ function isSecondPerson(mainFace: Landmarks, otherFace: Landmarks): boolean {
 export function checkFraming(
   mainFace: Landmarks,
   otherFaces: readonly Landmarks[],
+  photoSize: Size,
 ): RejectionReason | null {
+  if (!isInsidePhoto(mainFace, photoSize)) return 'noFace';
   if (otherFaces.some((face) => isSecondPerson(mainFace, face))) return 'multipleFaces';
   if (isTurnedAway(mainFace)) return 'turnedAway';
   if (getEyeSpan(mainFace) < MIN_EYE_SPAN_PIXELS) return 'tooFar';

@@ -18,7 +18,7 @@ const BLEMISH_REGIONS: readonly FaceRegion[] = ['forehead', 'nose', 'cheeks', 'c
 
 const CONCERN_SCALES: Record<ConcernType, ConcernScale> = {
   dryness: { regions: ['forehead', 'cheeks'], thresholds: [0.0048, 0.0068, 0.009] },
-  oiliness: { regions: ['forehead', 'nose'], thresholds: [0.045, 0.06, 0.08] },
+  oiliness: { regions: ['forehead', 'nose'], thresholds: [0.045, 0.07, 0.1] },
   acne: { regions: BLEMISH_REGIONS, thresholds: [0.0025, 0.01, 0.025] },
   darkSpots: { regions: BLEMISH_REGIONS, thresholds: [0.003, 0.01, 0.025] },
   redness: { regions: BLEMISH_REGIONS, thresholds: [0.009, 0.016, 0.028] },

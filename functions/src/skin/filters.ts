@@ -1,11 +1,12 @@
 import { copyPlane, type Plane } from './plane';
 
+const { max, sqrt } = Math;
+
 type FeedbackCoefficients = readonly [number, number, number];
 
 /** The coefficients of the recursive Gaussian of Young and van Vliet (1995). */
 function getFeedbackCoefficients(sigma: number): FeedbackCoefficients {
-  const q =
-    sigma >= 2.5 ? 0.98711 * sigma - 0.9633 : 3.97156 - 4.14554 * Math.sqrt(1 - 0.26891 * sigma);
+  const q = sigma >= 2.5 ? 0.98711 * sigma - 0.9633 : 3.97156 - 4.14554 * sqrt(1 - 0.26891 * sigma);
   const divisor = 1.57825 + 2.44413 * q + 1.4281 * q ** 2 + 0.422205 * q ** 3;
   return [
     (2.44413 * q + 2.85619 * q ** 2 + 1.26661 * q ** 3) / divisor,
@@ -64,7 +65,7 @@ interface Curvature {
 
 /** Math.hypot is several times slower in V8. */
 function computeLength(x: number, y: number): number {
-  return Math.sqrt(x * x + y * y);
+  return sqrt(x * x + y * y);
 }
 
 function computeCurvature({ width, height, values }: Plane, radius: number): Curvature {
@@ -96,7 +97,7 @@ export function detectDarkBlobs(plane: Plane, radius: number): Plane {
   const { mean, axial, diagonal } = computeCurvature(plane, radius);
   for (let index = 0; index < mean.length; index++) {
     const directional = computeLength(axial[index]!, diagonal[index]!);
-    mean[index] = Math.max(0, mean[index]! - directional);
+    mean[index] = max(0, mean[index]! - directional);
   }
   return { ...plane, values: mean };
 }
@@ -108,14 +109,14 @@ export function detectDarkBlobs(plane: Plane, radius: number): Plane {
 export function detectDarkLines(plane: Plane, radius: number): Plane {
   const { mean, axial, diagonal } = computeCurvature(plane, radius);
   for (let index = 0; index < mean.length; index++) {
-    const depth = Math.max(0, mean[index]!);
+    const depth = max(0, mean[index]!);
     axial[index]! *= depth;
     diagonal[index]! *= depth;
   }
   blurInPlace({ ...plane, values: axial }, 1.5 * radius);
   blurInPlace({ ...plane, values: diagonal }, 1.5 * radius);
   for (let index = 0; index < mean.length; index++) {
-    mean[index] = Math.sqrt(computeLength(axial[index]!, diagonal[index]!));
+    mean[index] = sqrt(computeLength(axial[index]!, diagonal[index]!));
   }
   return { ...plane, values: mean };
 }

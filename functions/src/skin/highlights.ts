@@ -9,6 +9,8 @@ import {
   type Plane,
 } from './plane';
 
+const { floor, max } = Math;
+
 const HIGHLIGHT_QUANTILE = 0.95;
 /** The matte weight falls from 1 to 0 between these log excesses over the median skin level. */
 const MATTE_EXCESS = -0.04;
@@ -26,7 +28,7 @@ export interface Highlights {
 /** Subtracts the linear trend along `across`, which a lamp or window on one side causes. */
 function removeSideLight(level: Plane, weights: Plane, across: Point): Plane {
   const getPosition = (index: number): number =>
-    (index % level.width) * across.x + Math.floor(index / level.width) * across.y;
+    (index % level.width) * across.x + floor(index / level.width) * across.y;
   const centre = computeMean(weights, getPosition);
   const variance = computeMean(weights, (index) => (getPosition(index) - centre) ** 2);
   const covariance = computeMean(
@@ -49,7 +51,7 @@ export function findHighlights(level: Plane, weights: Plane, across: Point): Hig
   const medianLight = convertLogToLinear(median);
   return {
     gloss: computeQuantile(weights, HIGHLIGHT_QUANTILE, getLevel) - median,
-    getShine: (index) => Math.max(0, convertLogToLinear(getLevel(index)) - medianLight),
+    getShine: (index) => max(0, convertLogToLinear(getLevel(index)) - medianLight),
     matteWeights: applyRamp(copyPlane(evenLevel), median + HIGHLIGHT_EXCESS, median + MATTE_EXCESS),
   };
 }

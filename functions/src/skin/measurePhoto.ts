@@ -26,7 +26,7 @@ export async function measurePhoto(image: Buffer): Promise<PhotoMeasurement> {
   );
   if (!mainFace) return createRejection(isUnlit(photo) ? 'tooDark' : 'noFace');
 
-  const framingFault = checkFraming(mainFace, otherFaces);
+  const framingFault = checkFraming(mainFace, otherFaces, photo);
   if (framingFault) return createRejection(framingFault);
 
   const crop = await cropFace(photo, mainFace);

@@ -4,6 +4,8 @@ import { ApiError, MAX_IMAGE_BYTES } from '@domain/contracts/common';
 
 const MAX_INPUT_PIXELS = 16_000_000;
 const MAX_SIDE_PIXELS = 1280;
+/** Excludes SVG, whose rendering time the pixel limit does not bound. */
+const PHOTO_FORMATS = ['jpeg', 'png', 'webp'];
 
 /** 8-bit sRGB pixels in row-major order, with three interleaved channels. */
 export interface RgbImage {
@@ -35,6 +37,8 @@ export async function decodePhoto(image: Buffer): Promise<RgbImage> {
   }
   try {
     const pipeline = sharp(image, { autoOrient: true, limitInputPixels: MAX_INPUT_PIXELS });
+    const { format } = await pipeline.metadata();
+    if (!PHOTO_FORMATS.includes(format)) throw new Error(`format "${format}" is not supported`);
     return await readRgbImage(limitImageSize(pipeline, MAX_SIDE_PIXELS).flatten());
   } catch (error) {
     throw new ApiError('invalidInput', `image cannot be decoded: ${String(error)}`);

@@ -1,3 +1,5 @@
+const { floor, max, min } = Math;
+
 /** Neighbouring pixels are correlated, so means and quantiles read only every third one. */
 const SAMPLE_STRIDE = 3;
 
@@ -35,7 +37,7 @@ export function multiplyPlanes(first: Plane, second: Plane): Plane {
 
 /** Maps `value` linearly to 0 at `zeroAt` and 1 at `oneAt`, clamped. Either may be the larger. */
 export function computeRamp(value: number, zeroAt: number, oneAt: number): number {
-  return Math.min(1, Math.max(0, (value - zeroAt) / (oneAt - zeroAt)));
+  return min(1, max(0, (value - zeroAt) / (oneAt - zeroAt)));
 }
 
 /** Applies computeRamp to every pixel of `plane` in place, and returns it. */
@@ -72,5 +74,5 @@ export function computeQuantile(weights: Plane, fraction: number, getValue: Pixe
   for (let index = 0; index < weights.values.length; index += SAMPLE_STRIDE) {
     if (weights.values[index]! > 0.5) samples.push(getValue(index));
   }
-  return Float32Array.from(samples).sort()[Math.floor(fraction * (samples.length - 1))] ?? 0;
+  return Float32Array.from(samples).sort()[floor(fraction * (samples.length - 1))] ?? 0;
 }

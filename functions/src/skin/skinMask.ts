@@ -4,6 +4,8 @@ import type { Landmarks } from './landmarks';
 import { applyRamp, computeQuantile, createPlane, type PixelFunction, type Plane } from './plane';
 import { drawRegion } from './regions';
 
+const { abs, exp, max } = Math;
+
 /** A pixel this far below the midface median, in log units, is hair, a frame or deep shadow. */
 const MAX_DARKNESS = 0.48;
 /** A hair has at least this multiple of the median pixel-level contrast of the midface. */
@@ -28,13 +30,12 @@ export function createSkinMask(
   const midface = drawRegion(fineDetail, landmarks, 'midface');
   const beardArea = drawRegion(fineDetail, landmarks, 'beardArea');
   const { red, green, blue } = channels;
-  const getChroma: PixelFunction = (index) =>
-    Math.exp(red.values[index]!) - Math.exp(blue.values[index]!);
-  const getContrast: PixelFunction = (index) => Math.abs(fineDetail.values[index]!);
+  const getChroma: PixelFunction = (index) => exp(red.values[index]!) - exp(blue.values[index]!);
+  const getContrast: PixelFunction = (index) => abs(fineDetail.values[index]!);
   const skinLevel = computeQuantile(midface, 0.5, (index) => green.values[index]!);
   const skinChroma = computeQuantile(midface, 0.5, getChroma);
   const skinContrast = computeQuantile(midface, 0.5, getContrast);
-  const hairContrast = Math.max(MIN_HAIR_CONTRAST, MIN_HAIR_CONTRAST_RATIO * skinContrast);
+  const hairContrast = max(MIN_HAIR_CONTRAST, MIN_HAIR_CONTRAST_RATIO * skinContrast);
 
   const isHair = (index: number): boolean => {
     const darkness = skinLevel - green.values[index]!;
