@@ -15,6 +15,7 @@ function hasSuspiciousSpot({ has, hasNear }: SymptomReport): boolean {
   if (hasNear('singleSpot', 12, 'notHealing') || hasNear('sore', 14, 'notHealing')) return true;
   if (has('pimple') && has('notHealing') && has('bleeding', 'longDuration')) return true;
   if (hasNear('sore', 12, 'persistent') || hasNear('roughPatch', 14, 'persistent')) return true;
+  if (has('lastingSpot') || (hasNear('sore', 8, 'bleeding') && !has('picking'))) return true;
   if (has('pimple')) return has('bleeding') && has('persistent') && !has('picking');
   if (hasNear('singleSpot', 12, 'bleeding') && (!has('picking') || has('persistent'))) return true;
   if (hasNear('singleSpot', 12, 'growth') || hasNear('lump', 12, 'persistent')) return true;

@@ -8,7 +8,7 @@ const IDIOMS = compilePhrases(
   (kill|killing) myself (at|in) (the )?(gym|work), killing myself (trying|with|over), (skin|pores|face)
   (\\w+ ){0,2}(breathe?|suffocating), (suffocating|choking) my (skin|pores), sore (thumb|subject|point|loser),
   (price|cost|pill|tablet|bill|truth|fact)s? (\\w+ ){0,5}hard to swallow, pill to swallow, (makes?|making) me dizzy,
-  (prices?|choices?|options) ~ (dizzy*|faint), dizzying, mole (sauce|hill|rat)s?, whack a mole,
+  (prices?|choices?|options) ~ (dizzy*|faint), dizzying, dizzy with \\w+, mole (sauce|hill|rat)s?, whack a mole,
   (shaving|razor|shave|heat|sweat) rash, swell (guy|idea|day), lump sum, boils? down, pain in the \\w+,
   growing (a|my|out|it out|the) ?(beard|stubble|moustache|mustache|hair)?, (beard|hair) growth,
   spread(s|ing)? (it|easily|evenly|well|the (cream|gel|product)), (water|room) temp*,

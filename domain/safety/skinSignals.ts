@@ -3,7 +3,8 @@ export const SKIN_SIGNALS = {
   rash: `rash*, hives, welts?, wh?eals, urticaria, eruption, nettle (rash|stings?), blotches,
     (red|itchy|raised|angry|purple) (itchy |raised |red )?(patches|blotch*|dots|splotch*|lumps),
     splotches, blotchy and itchy,
-    (itchy|itching) (and )?red (spots|bumps|dots), red (and )?itchy (spots|bumps|dots), ring (shaped|like)`,
+    (itchy|itching) (and )?red (spots|bumps|dots), red (and )?itchy (spots|bumps|dots), ring (shaped|like),
+    (come|came|coming|broken?|broke) (up|out) in (\\w+ )?(lumps|bumps|blotches|patches)`,
   hives: `hives, welts, wh?eals, urticaria, nettle (rash|stings?),
     (raised|puffy) (and |red )?itchy (red )?(bumps|lumps|patches|blotches|marks),
     itchy (and |red )?raised (red )?(bumps|lumps|patches|blotches|marks)`,
@@ -24,9 +25,10 @@ export const SKIN_SIGNALS = {
     (glass|tumbler) test, (under|through) (a|the) (glass|tumbler), non ?blanching, petechi*, purpur*,
     (press*|roll*|push*) (a|the|with a) (glass|tumbler),
     (doesnt|dont|wont|didnt|not) (\\w+ ){1,2}(when|if|under) (\\w+ ){0,2}(press*|push*),
-    (press*|push*) (\\w+ ){0,7}(stays?|still (there|see|show*|visible|red)|(doesnt|dont|wont|didnt) (fade|go|disappear))`,
+    (press*|push*) (\\w+ ){0,7}(stays?|still (there|see|show*|visible|red)|(doesnt|dont|wont|didnt) (fade|go|disappear)),
+    blanch*`,
   purpleSpots: `(purple|purplish|bruise like|blood) (red )?(spots|dots|rash|blotches|pinpricks),
-    pin ?prick (spots|dots|rash), like (little |tiny )?bruises,
+    pin ?pricks?, like (little |tiny )?bruises,
     blood (\\w+ )?under (the|my) skin, bruis* (\\w+ ){0,2}(spots|dots|rash), (spots|dots|rash) ~ (purple|bruis*)`,
   redStreak: `(red|pink|purple|reddish|angry) (\\w+ )?(streak|line|stripe|track|trail|vein)s? (\\w+ ){0,4}
     (run*|ran|go(es|ing)?|travel*|spread*|coming|creep*|mov*|track*|lead*|heading|climb*|crawl*|extend*|up(?! (on|after)\\b)|
@@ -41,7 +43,7 @@ export const SKIN_SIGNALS = {
   singleSpot: `(spot|mark|patch|bump|lump|dot|blemish|thing|blotch|speck|nodule|wart|skin tag)`,
   pigmented: `black, brown, dark(er)?, blue, purple, pearly, waxy, translucent, shiny, pigmented`,
   pearly: `pearly, waxy, translucent, pearl like, see through, rolled edges?`,
-  sore: `(a|this|the|that|open|small|little|one|crusty|same) sore, ^sore (on|in|near|by|behind),
+  sore: `(a|this|the|that|open|small|little|one|crusty|same) sore, (?<!(is|are|so|and|really|bit|feels?|gets?|very|red) )sore (on|in|near|by|behind),
     sores, ulcers?, scabs?, scabb(y|ing), wound, (a|this|the|shaving|small) (cut|nick|graze|crack),
     ^(cut|nick) (on|from),
     a crater`,
@@ -50,6 +52,8 @@ export const SKIN_SIGNALS = {
     (patch|spot) (\\w+ ){0,5}(scaly|crusty|crusts|like sandpaper)`,
   lump: `lumps?, (a|this|hard|firm) (mass|nodule|knot), nodes?`,
   pimple: `pimples?, zits?, whiteheads?, blackheads?, acne, break ?outs?, ingrowns?, razor bumps?`,
+  lastingSpot: `(pimple|zit|spot|bump) (\\w+ ){0,3}(been|sat) (there|here|on my \\w+) (for )?(\\w+ )?
+    ([3-9]|1\\d|three|four|five|six|several) months, (thought|assumed) (it )?was (just )?a (pimple|zit|spot)`,
   pores: `pores?, bags, circles, wrinkles?, lines, beard, stubble, cream (is|feels), fat face, face fat`,
   acne: `acne, pimples, zits, spots, break ?outs?, breaking out, bacne`,
   deepAcne: `cysts, cystic, nodul(es|ar), boils, (severe|extreme|disfiguring) (\\w+ )?acne,
@@ -100,12 +104,15 @@ export const SKIN_SIGNALS = {
     dry skin, dryness, splits? open`,
   sunburn: `sun ?burn*, sun ?(poisoning|stroke), (burn(t|ed)?|fried|roasted|cooked|scorched) ~
     (sun|beach|pool|holiday|vacation|lake|boat), (asleep|all day|too long|hours) (out )?
-    (in the sun|(at|on) the beach), sun ?bed, tanning bed, lobster`,
+    (in the sun|(at|on) the beach), sun ?bed, tanning bed, lobster,
+    (got|im|so|badly|really|proper) (burnt|fried), burnt to a`,
 
   skin: `skin, face, cheeks?, chin, neck, jaw*, nose, forehead, scalp, head, ears?, beard, arms?,
     legs?, shins?, calf, thighs?, foot, feet, ankle, hands?, fingers?, elbow, knee, back, chest,
     armpit, shoulders?, forearm, area, patch, cut, nick, bite, wound, spot, pimple, zit, ingrown, lump,
     boil, cyst, tattoo`,
+  limb: `legs?, shins?, calf, ankle, foot, (fore)?arm, hand, elbow, knee, thigh, finger, toe`,
+  wholeFace: `(whole|entire|half|half of|side of) (my |the )?(face|cheek|lip|eye|jaw|neck|head|nose)`,
   airwayPart: `lips?, tongues?, throats?, mouth, airways?, uvula, windpipe,
     gob`,
   facePart: `faces?, mush, mug, head, eyes?, eye ?lids?, lids, cheeks`,
@@ -113,6 +120,7 @@ export const SKIN_SIGNALS = {
   delicatePart: `(in|inside|on|into|to|near|around|round) (and \\w+ )?(my |the |both )?
     (eyes?|eye ?lids?|genitals|penis|dick|balls|privates|scrotum|testicles),
     (in|inside|into) (my |the )?mouth`,
+  largeArea: `(big|large|huge|whole|massive) (areas?|patches|pieces|sections|parts)`,
   wholeBody: `(whole|entire|full|most of my|half my|half of my|all my|all of my) (upper )?(body|torso),
     all over (me|my body|the body|my torso), all over(?! (my|the|his|it)\\b), head to (toe|foot),
     everywhere, widespread, covered in, (chest|back|arms|legs|stomach|torso|belly) (\\W |and |my ){0,2}
@@ -141,6 +149,7 @@ export const SKIN_SIGNALS = {
   redness: `red(ness|der)?, inflamed, angry, purple`,
   pain: `pain*, hurt*, agon*, throb*, tender, aching, excruciating, killing me, (is|so|very|really|and) sore,
     ache, aches, stabbing, cant (touch|walk on|bear)`,
+  tingling: `tingl*, numb, big, funny, weird, strange, tight`,
   burning: `burn(s|ing)?, sting*, on fire, tingl*`,
   itching: `itch*, scratch*`,
   bleeding: `bleed*, bled, bloody (scab|crust), blood`,
@@ -169,21 +178,25 @@ export const SKIN_SIGNALS = {
   notHealing: `(wont|doesnt|hasnt|isnt|not|never|didnt|refuses to|havent|arent|dont) (\\w+ ){0,2}
     (heal*|close|closing|closed), non ?healing, keeps? (on )?(re ?opening|opening|scabbing|bleeding|
     crusting|breaking open), (scabs|heals|crusts) ~ (then|and) ~ (opens?|reopens?|back|bleeds?|again),
-    (scabs?|crusts?|bleeds?) (\\w+ |\\W ){0,6}(scabs?|crusts?|bleeds?) (over )?again, (bleeds?|scabs?) on and off, (heals?|healing) (and )?then`,
+    (scabs?|crusts?|bleeds?) (\\w+ |\\W ){0,6}(scabs?|crusts?|bleeds?) (over )?again, (bleeds?|scabs?) on and off, (heals?|healing) (and )?then,
+    (bleeds?|crusts?|scabs?|opens?) (\\w+ ){0,4}(over and over|again and again|repeatedly|every few (days|weeks))`,
   persistent: `(wont|doesnt|hasnt|isnt|not|never|didnt|refuses to|havent|arent|dont) (\\w+ )?
     (go|goes|going|gone|went) (away|down), (wont|doesnt|hasnt|isnt|not|never|refuses to) (\\w+ )?
     (clear*|shift*|budg*|improv*|get* better|go(?! \\w)), keeps? (coming back|returning), still there,
     (for|been|after|over) (\\w+ ){0,3}(weeks|months|years?|a month|ages), (weeks|months|years) now,
     since (last )?(year|summer|winter|spring|autumn|christmas), persist*,
     (hasnt|havent|not) (gone|left|shifted|faded) (in|for|after), comes? back in the same,
-    (lasted|lasting|going on|had (it|this)) (\\w+ ){0,3}(weeks|months?|years?), (\\d+|two|three|four|five|six) (weeks|months) (later|on|and)`,
+    (lasted|lasting|going on|had (it|this)) (\\w+ ){0,3}(weeks|months?|years?), (\\d+|two|three|four|five|six) (weeks|months) (later|on|and),
+    been (there|here) (\\w+ ){0,2}(weeks|months|years?)`,
   longDuration: `([3-9]|1\\d|three|four|five|six|seven|eight|nine|ten|several|many|for) months,
-    (1[2-9]|[2-9]\\d|twelve) weeks, (?<!\\d )years(?! old\\b), (\\d|a|two|three) years?(?! old\\b), ages`,
+    (1[2-9]|[2-9]\\d|twelve) weeks, (?<!\\d )years(?! old\\b), (\\d|a|two|three) years?(?! old\\b), ages,
+    half a year`,
   treatmentFailed: `nothing (\\w+ ){0,3}(work*|help*|fix*|touch*|clear*|shift*), tried (\\w+ )?everything,
     (no|zero|without any) (change|improvement|difference|results?|progress), not respond*,
     (hasnt|havent|isnt|not|no) (\\w+ )?(improv*|better|budged|helped|worked), whatever i (do|try),
     no matter what, (done|does|did) nothing,
     (still|exactly|just) (the same|as bad), (hasnt|havent|not) (changed|cleared), only (getting |got |gotten )?worse, (didnt|doesnt|dont) (work|help),
     tried (loads|lots|tons|so many|every|all|dozens), (no|not a single) (cream|product|moisturi[sz]er|treatment) (\\w+ ){0,2}(work*|help*|fix*|touch*),
-    still (awful|terrible|horrible|bad|breaking out)`,
+    still (awful|terrible|horrible|bad|breaking out),
+    no (luck|joy|effect|success)`,
 } as const;

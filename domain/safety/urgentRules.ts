@@ -9,28 +9,31 @@ function hasSelfHarm({ has, hasNear }: SymptomReport): boolean {
 function hasAirwayTrouble({ has, hasNear }: SymptomReport): boolean {
   const hasReaction = has('hives', 'rash', 'swelling', 'puffiness');
   if (has('tightThroat', 'namedEmergency')) return true;
-  if (has('breathingTrouble') && (has('exposure') || !has('exercise'))) return true;
+  if (has('breathing', 'breathingTrouble', 'breathless') && (hasReaction || has('exposure')))
+    return true;
   if (has('breathingTrouble', 'breathless') || hasNear('breathing', 3, 'difficulty'))
-    return hasReaction || has('itching') || !has('exercise');
+    return has('itching') || !has('exercise');
   if (has('sunburn', 'sunExposure')) return false;
   if (has('oddThroat'))
     return (
       hasReaction || has('itching', 'faintness', 'unwell') || (has('exposure') && !has('shaving'))
     );
-  return has('faintness') && (hasReaction || has('exposure', 'itching', 'redness'));
+  return has('faintness') && (hasReaction || has('exposure', 'itching', 'redness', 'lump', 'skin'));
 }
 
 function hasFacialSwelling({ has, hasNear }: SymptomReport): boolean {
   if (has('swollenShut')) return true;
-  const isSwollenSpot = hasNear('swelling', 2, 'pimple', 'singleSpot');
-  if (hasNear('airwayPart', 6, 'swelling') && !isSwollenSpot) return true;
+  if (has('rash') && hasNear('airwayPart', 4, 'tingling')) return true;
+  const isSwollenSpot = hasNear('swelling', 2, 'pimple', 'singleSpot') && !has('wholeFace');
+  if (has('wholeFace') && has('swelling')) return true;
+  if (hasNear('airwayPart', 12, 'swelling') && !isSwollenSpot) return true;
   if (
     hasNear('airwayPart', 5, 'puffiness', 'enlargement') &&
     !hasNear('airwayPart', 5, 'pimple', 'singleSpot', 'mole', 'sore')
   )
     return true;
   if (has('everydayPuffiness') && !has('hives', 'rash', 'pain', 'fever')) return false;
-  if (hasNear('facePart', 6, 'swelling') && !isSwollenSpot) return true;
+  if (hasNear('facePart', 12, 'swelling') && !isSwollenSpot) return true;
   if (
     hasNear('facePart', 4, 'enlargement') &&
     has('exposure') &&
@@ -52,6 +55,8 @@ function hasMeningitisSigns({ has }: SymptomReport): boolean {
 function hasSevereSkinReaction({ has }: SymptomReport): boolean {
   if (has('mucosalSores') && has('blister', 'peeling', 'rash', 'medicine', 'fever')) return true;
   if (has('newMedicine') && has('mucosalIrritation') && has('peeling', 'rash', 'blister', 'fever'))
+    return true;
+  if (has('peeling') && has('largeArea', 'wholeBody') && has('pain', 'fever') && !has('sunburn'))
     return true;
   if (has('shedding') && !has('sunburn')) return true;
   return has('blister') && has('medicine', 'wholeBody') && !has('sunburn');
@@ -113,6 +118,14 @@ function hasLocalInfection(report: SymptomReport): boolean {
   const { has, hasNear } = report;
   if (has('cellulitis', 'redStreak')) return true;
   if (hasNear('heat', 12, 'swelling')) return true;
+  if (has('limb') && hasNear('redness', 6, 'heat', 'swelling') && !has('sunburn', 'flushing'))
+    return true;
+  if (
+    hasNear('heat', 8, 'pain') &&
+    has('skin') &&
+    !has('sunburn', 'sunExposure', 'shaving', 'flushing')
+  )
+    return true;
   if (countInflammationSigns(report) >= 3) {
     const isSwollenSpot = has('pimple') && !has('heat', 'spreading');
     const isHotAndRed = !has('swelling', 'spreading') && has('sunburn', 'shaving', 'flushing');
@@ -132,9 +145,15 @@ function hasShinglesSigns({ has }: SymptomReport): boolean {
 function hasSeriousRash({ has, hasNear }: SymptomReport): boolean {
   if (has('hives', 'allergicReaction') && !has('generalQuestion')) return true;
   if (has('blister') && !has('friction', 'generalQuestion')) return true;
-  if (has('fever') && has('skin', 'sore', 'acne', 'singleSpot', 'redness', 'itching')) return true;
+  if (
+    has('fever') &&
+    has('skin', 'sore', 'acne', 'singleSpot', 'redness', 'itching', 'lump', 'pain', 'peeling')
+  )
+    return true;
   if (has('swelling') && has('exposure') && has('itching', 'speed', 'rash')) return true;
   if (has('wholeBody') && has('itching') && has('redness', 'speed') && has('exposure', 'speed'))
+    return true;
+  if (has('unwell') && has('speed', 'exposure') && has('redness', 'itching', 'purpleSpots'))
     return true;
   if (!has('rash')) return false;
   return (
