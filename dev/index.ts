@@ -1,8 +1,9 @@
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
-import { SceneHost } from './screenshots/SceneHost';
+// The phone's adapters throw when a browser evaluates them, so only one side may be loaded.
+/* eslint-disable @typescript-eslint/no-require-imports */
+const entry: typeof import('./phoneEntry') =
+  Platform.OS === 'web' ? require('./preview/previewEntry') : require('./phoneEntry');
 
-const isScreenshotRun = Platform.OS === 'web' && window.location.search === '?scenes';
-
-registerRootComponent(isScreenshotRun ? SceneHost : SceneHost);
+registerRootComponent(entry.Root);

@@ -1,0 +1,116 @@
+import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { FREE_ENTITLEMENT } from '@domain/entitlement/entitlement';
+import { getRoutineDate } from '@domain/time/zonedTime';
+
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { ScreenHeading, Section } from '@/components/Heading';
+import { ListGroup, ListRow, Toggle } from '@/components/List';
+import { Screen } from '@/components/Screen';
+import { Row } from '@/components/Stack';
+import { openDatabase } from '@/store/database';
+
+import { seedSkinScans } from '../seed/seedScans';
+import { seedHistory, seedUser } from '../seed/seedUser';
+import type { DevServices } from './devServices';
+import { overrides } from './overrides';
+
+const SWITCHES = [
+  { flag: 'isOffline', label: 'Offline' },
+  { flag: 'isCameraDenied', label: 'Camera denied' },
+  { flag: 'areNotificationsDenied', label: 'Notifications denied' },
+] as const;
+
+/** Adds history to the stored profile, or to a sample profile when there is none. */
+async function seedDays(services: DevServices, dayCount: number): Promise<void> {
+  let database = await openDatabase(services);
+  if (database.profile.regimen.getState())
+    await seedHistory(database, getRoutineDate(services.clock.getNow()), dayCount);
+  else database = await seedUser(services, { historyDays: dayCount });
+  await seedSkinScans(services, database, dayCount);
+}
+
+export function DevMenu({
+  services,
+  onClose,
+}: {
+  services: DevServices;
+  onClose(): void;
+}): ReactElement {
+  const { billing, clock } = services;
+  const values = useStore(overrides);
+  const [status, setStatus] = useState({
+    isRunning: false,
+    message: 'Changes apply when the app launches again.',
+  });
+
+  const moveDate = (dayCount: number): unknown =>
+    overrides.setState({ dayOffset: values.dayOffset + dayCount });
+  const actionsBySection: Record<string, Record<string, () => unknown>> = {
+    Subscription: {
+      'Grant Pro': billing.grantPro,
+      'Remove Pro': () => billing.setEntitlement(FREE_ENTITLEMENT),
+    },
+    [`Date: ${getRoutineDate(clock.getNow())}`]: {
+      '+1 day': () => moveDate(1),
+      '+4 days': () => moveDate(4),
+      '+7 days': () => moveDate(7),
+      'Real date': () => moveDate(-values.dayOffset),
+    },
+    History: {
+      'Seed 7 days': () => seedDays(services, 7),
+      'Seed 90 days': () => seedDays(services, 90),
+    },
+  };
+
+  async function runAction(label: string, action: () => unknown): Promise<void> {
+    setStatus({ isRunning: true, message: `${label}: running` });
+    try {
+      await action();
+      setStatus({ isRunning: false, message: `${label}: done` });
+    } catch (error) {
+      setStatus({ isRunning: false, message: `${label}: ${String(error)}` });
+    }
+  }
+
+  return (
+    <Screen
+      footer={
+        <Button label="Launch Basin" variant="ink" isLoading={status.isRunning} onPress={onClose} />
+      }
+    >
+      <ScreenHeading title="Dev menu" description={status.message} />
+      <ListGroup>
+        {SWITCHES.map(({ flag, label }) => (
+          <ListRow
+            key={flag}
+            label={label}
+            trailing={
+              <Toggle
+                accessibilityLabel={label}
+                isOn={values[flag]}
+                onChange={(isOn) => overrides.setState({ [flag]: isOn })}
+              />
+            }
+          />
+        ))}
+      </ListGroup>
+      {Object.entries(actionsBySection).map(([title, actions]) => (
+        <Section key={title} title={title}>
+          <Row gap="sm" isWrapping>
+            {Object.entries(actions).map(([label, action]) => (
+              <Chip
+                key={label}
+                label={label}
+                isDisabled={status.isRunning}
+                onPress={() => void runAction(label, action)}
+              />
+            ))}
+          </Row>
+        </Section>
+      ))}
+    </Screen>
+  );
+}
