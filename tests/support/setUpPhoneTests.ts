@@ -10,6 +10,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// The real sheet opens and closes on native layout events, which Jest does not produce.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
+
 configure({ asyncUtilTimeout: 5000 });
 
 let consoleErrors: string[] = [];
