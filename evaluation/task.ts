@@ -20,6 +20,8 @@ const TASK_LOADERS: Record<string, () => Promise<Task>> = {
   label: () => import('./tasks/label'),
   skin: () => import('./tasks/skin'),
   coach: () => import('./tasks/coach'),
+  app: () => import('./tasks/app'),
+  bundle: () => import('./tasks/bundle'),
   callables: () => import('./tasks/callables'),
 };
 

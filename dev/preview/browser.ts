@@ -1,4 +1,10 @@
-import { chromium, type Browser, type Locator, type Page } from 'playwright-core';
+import {
+  chromium,
+  type Browser,
+  type BrowserContextOptions,
+  type Locator,
+  type Page,
+} from 'playwright-core';
 import which from 'which';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
@@ -38,4 +44,16 @@ export function collectPageErrors(page: Page): string[] {
     if (message.type() === 'error') errors.push(message.text());
   });
   return errors;
+}
+
+/** Opens the preview at `url` without launching the app, and waits for `window.sceneController`. */
+export async function openSceneHost(
+  browser: Browser,
+  url: string,
+  options: BrowserContextOptions = {},
+): Promise<Page> {
+  const page = await browser.newPage({ viewport: { width: 390, height: 844 }, ...options });
+  await page.goto(`${url}/?scenes`, { timeout: 120_000 });
+  await page.waitForFunction(() => 'sceneController' in window);
+  return page;
 }

@@ -32,6 +32,8 @@ function createController(services: FakeServices, onLaunch: () => void): SceneCo
       isErrorExpected,
       steps: steps.map((step) => (typeof step === 'function' ? null : step)),
     })),
+    services,
+    launchApp: onLaunch,
     async launchScene(name) {
       activeScene = SCENES.find((scene) => scene.name === name);
       if (!activeScene) throw new Error(`No scene is named ${name}.`);

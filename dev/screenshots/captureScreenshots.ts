@@ -1,8 +1,14 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import type { Browser, Page } from 'playwright-core';
+import type { Page } from 'playwright-core';
 
-import { collectPageErrors, findControl, findText, launchBrowser } from '../preview/browser';
+import {
+  collectPageErrors,
+  findControl,
+  findText,
+  launchBrowser,
+  openSceneHost,
+} from '../preview/browser';
 import { startPreviewServer } from '../preview/previewServer';
 import type { SceneController, UserAction } from './scene';
 import { resetVariant, VARIANTS } from './variants';
@@ -18,18 +24,6 @@ const { values: options, positionals: namePrefixes } = parseArgs({
   },
 });
 
-async function openSceneHost(browser: Browser, url: string): Promise<Page> {
-  const page = await browser.newPage({
-    deviceScaleFactor: Number(options.scale),
-    reducedMotion: 'reduce',
-  });
-  page.setDefaultTimeout(20_000);
-  await resetVariant(page);
-  await page.goto(`${url}/?scenes`, { timeout: 120_000 });
-  await page.waitForFunction(() => window.sceneController);
-  return page;
-}
-
 function performAction(page: Page, action: UserAction): Promise<void> {
   if ('press' in action) return findControl(page, action.press).click();
   if ('fill' in action) return findControl(page, action.fill).fill(action.text);
@@ -38,6 +32,7 @@ function performAction(page: Page, action: UserAction): Promise<void> {
 }
 
 async function captureScene(page: Page, scene: SceneController['scenes'][number]): Promise<void> {
+  await resetVariant(page);
   await page.evaluate((name) => window.sceneController.launchScene(name), scene.name);
   await page.evaluate(() => document.fonts.ready);
   for (const [stepIndex, action] of scene.steps.entries()) {
@@ -65,7 +60,10 @@ async function captureScreenshots(): Promise<void> {
     );
     const capturePendingScenes = async (): Promise<void> => {
       for (let scene = pendingScenes.shift(); scene; scene = pendingScenes.shift()) {
-        const page = await openSceneHost(browser, server.url);
+        const page = await openSceneHost(browser, server.url, {
+          deviceScaleFactor: Number(options.scale),
+          reducedMotion: 'reduce',
+        });
         const pageErrors = collectPageErrors(page);
         try {
           await captureScene(page, scene);

@@ -23,10 +23,13 @@ export interface Scene {
   isErrorExpected?: boolean;
 }
 
-/** What the preview exposes to the screenshot script, as `window.sceneController`. */
+/** What the preview exposes to the screenshot script and the benchmark, as `window.sceneController`. */
 export interface SceneController {
   /** Every scene, with null in place of each step that is a function. */
   scenes: (Pick<Scene, 'name' | 'isErrorExpected'> & { steps: (UserAction | null)[] })[];
+  services: FakeServices;
+  /** Launches the app on `services` as they are. */
+  launchApp(): void;
   launchScene(name: string): Promise<void>;
   runStep(stepIndex: number): Promise<void>;
 }
