@@ -25,7 +25,7 @@ export function createFakeCamera(): FakeCamera {
     }));
     const reportStart = useEffectEvent(() => (camera.isAvailable ? onReady() : onError()));
     useEffect(() => reportStart(), []);
-    return <Image source={{ uri }} style={styles.preview} />;
+    return <Image source={{ uri }} style={styles[facing]} />;
   }
 
   const camera: FakeCamera = addFakePermission({ Preview, isAvailable: true, captures: [] });
@@ -33,5 +33,7 @@ export function createFakeCamera(): FakeCamera {
 }
 
 const styles = StyleSheet.create({
-  preview: { position: 'absolute', width: '100%', height: '100%' },
+  front: { position: 'absolute', width: '100%', height: '100%' },
+  // Smaller, so that the sample's list is inside the guide.
+  back: { position: 'absolute', top: '5%', width: '100%', height: '76%' },
 });

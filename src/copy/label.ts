@@ -27,13 +27,13 @@ export const RATING_COPY: Record<Rating, StatusCopy> = {
 export const VERDICT_COPY: Record<LabelVerdict, StatusCopy & { sentence: string }> = {
   poorMatch: {
     label: 'Poor match',
-    sentence: 'Not a good match for your skin.',
+    sentence: 'A poor match for your skin.',
     tone: 'danger',
     icon: 'close',
   },
   caution: {
     label: 'Take care',
-    sentence: 'Mostly fine, but not all of it suits your skin.',
+    sentence: 'Some of this may not suit your skin.',
     tone: 'warning',
     icon: 'alert',
   },
@@ -71,8 +71,8 @@ export const OUTDATED_RATING_COPY: StatusCopy = {
 
 const FREE_QUOTA_USED_COPY: ErrorCopy = {
   illustration: 'pro',
-  title: `You've used this month's ${FREE_MONTHLY_RATING_LIMIT} free scans`,
-  message: 'They come back on the 1st. Basin Pro has no monthly limit.',
+  title: 'Your free scans are used',
+  message: `You get ${FREE_MONTHLY_RATING_LIMIT} more on the 1st of next month. Basin Pro has no monthly limit.`,
 };
 
 export function isFreeQuotaError(error: unknown, isPro: boolean): boolean {

@@ -66,7 +66,13 @@ export function GuideOverlay({ shape, area }: GuideOverlayProps): ReactElement {
     <View aria-hidden style={styles.overlay}>
       <Svg width="100%" height="100%">
         <Path d={SURROUND_PATH + opening} fill={colors.scrim} fillRule="evenodd" />
-        <Path d={outline} fill="none" stroke={colors.text} strokeWidth={3} strokeLinecap="round" />
+        <Path
+          d={outline}
+          fill="none"
+          stroke={colors.accent}
+          strokeWidth={3}
+          strokeLinecap="round"
+        />
       </Svg>
     </View>
   );

@@ -12,6 +12,7 @@ import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { RADIUS, useTheme } from '@/theme';
 
+import { Icon } from '../Icon';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { PhotoFrame } from './PhotoFrame';
@@ -46,6 +47,8 @@ interface PhotoStageProps {
   message: string;
   /** Sweeps a line over the photo. */
   isScanning?: boolean;
+  /** Dims the photo and marks it as unusable. */
+  isRejected?: boolean;
   children?: ReactNode;
 }
 
@@ -55,8 +58,10 @@ export function PhotoStage({
   title,
   message,
   isScanning,
+  isRejected,
   children,
 }: PhotoStageProps): ReactElement {
+  const { colors } = useTheme();
   const isShortWindow = useIsShortWindow();
   const heightRatio = PHOTO_HEIGHT_RATIO[isShortWindow ? 'short' : 'regular'];
   const height = useWindowDimensions().height * heightRatio;
@@ -64,6 +69,15 @@ export function PhotoStage({
     <Stack gap={isShortWindow ? 'md' : 'xl'} align="center">
       <PhotoFrame uri={uri} accessibilityLabel="Your photo" style={[styles.photo, { height }]}>
         {isScanning && <ScanLine distance={height} />}
+        {isRejected && (
+          <Stack
+            align="center"
+            justify="center"
+            style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+          >
+            <Icon name="alert-circle" size={48} color="warning" />
+          </Stack>
+        )}
       </PhotoFrame>
       <Stack gap="sm" aria-live="polite">
         <Text role="heading" variant={isShortWindow ? 'subtitle' : 'title'} align="center">

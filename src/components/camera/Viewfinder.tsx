@@ -54,7 +54,6 @@ export function Viewfinder(props: ViewfinderProps): ReactElement {
         onReady={() => setIsReady(true)}
         onError={props.onError}
       />
-      <LinearGradient colors={['transparent', colors.background]} style={styles.shade} />
       {guideArea && <GuideOverlay shape={shape} area={guideArea} />}
       <View style={[styles.padded, { paddingTop: insets.top }]}>{props.header}</View>
       <View
@@ -65,6 +64,11 @@ export function Viewfinder(props: ViewfinderProps): ReactElement {
         gap={isShortWindow ? 'sm' : 'lg'}
         style={[styles.padded, { paddingBottom: Math.max(insets.bottom, SPACING.sm) }]}
       >
+        <LinearGradient
+          colors={[`${colors.background}00`, `${colors.background}E6`, colors.background]}
+          locations={[0, 0.22, 1]}
+          style={styles.shade}
+        />
         <Stack gap="sm">
           <Text variant={isShortWindow ? 'cardTitle' : 'subtitle'} align="center">
             {props.hint}
@@ -121,7 +125,7 @@ export function Viewfinder(props: ViewfinderProps): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
-  shade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: '32%' },
+  shade: { position: 'absolute', left: 0, right: 0, bottom: 0, top: -SPACING.lg },
   padded: { paddingHorizontal: SCREEN_PADDING },
   guideArea: {
     flex: 1,

@@ -5,7 +5,9 @@ import type { RatedIngredient, Rating } from '@domain/contracts/rateIngredients'
 import { findClashes } from '@domain/label/clashes';
 import { getVerdict, groupByRating } from '@domain/label/verdict';
 import { formatCount } from '@domain/text/phrases';
+import type { LocalDate } from '@domain/time/localDate';
 
+import { formatDate } from '@/copy/dates';
 import { describeClash, RATING_COPY, VERDICT_COPY } from '@/copy/label';
 import { useRegimen } from '@/hooks/useRegimen';
 import { getRoutinePlans } from '@/store/profileStore';
@@ -55,14 +57,14 @@ const IngredientRow = memo(function IngredientRow({
 
 interface LabelReportProps {
   items: readonly RatedIngredient[];
-  /** Shown under the verdict, before the ingredient count. */
-  caption?: string;
+  /** The name and date of a saved label. */
+  saved?: { name: string; date: LocalDate };
   /** Shown above the counts. */
   notice?: ReactNode;
 }
 
 /** The content of a label's result, for a new rating and for a saved one. */
-export function LabelReport({ items, caption, notice }: LabelReportProps): ReactElement {
+export function LabelReport({ items, saved, notice }: LabelReportProps): ReactElement {
   const clashes = findClashes(items, getRoutinePlans(useRegimen()));
   const { sentence, ...verdictBadge } = VERDICT_COPY[getVerdict(items, clashes)];
   const groups = groupByRating(items);
@@ -74,9 +76,13 @@ export function LabelReport({ items, caption, notice }: LabelReportProps): React
           <Text role="heading" variant="title">
             {sentence}
           </Text>
-          <Text variant="callout" color="textSecondary">
-            {[caption, formatCount(items.length, 'ingredient')].filter(Boolean).join(' · ')}
-          </Text>
+          <Stack>
+            {saved && <Text variant="bodyStrong">{saved.name}</Text>}
+            <Text variant="callout" color="textSecondary">
+              {formatCount(items.length, 'ingredient')}
+              {saved && ` · ${formatDate(saved.date, 'long')}`}
+            </Text>
+          </Stack>
         </Stack>
         <Reveal>
           <Stack gap="md">

@@ -82,6 +82,7 @@ export function LabelCamera({ header, onTextRead, onManualEntry }: LabelCameraPr
         }
       >
         <PhotoStage
+          isRejected
           uri={photo.uri}
           title={error ? "We couldn't open that photo" : 'No text found'}
           message="Get closer to the ingredient list, and tilt the bottle away from any glare."

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { MAX_LABEL_TEXT_LENGTH, MIN_INGREDIENT_COUNT } from '@domain/contracts/rateIngredients';
 import { countCharacters } from '@domain/text/phrases';
 
 import { useRateLabel, useRemainingRatingCount, type RatedLabel } from '@/api/useLabelRating';
-import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { ScreenHeading } from '@/components/Heading';
 import { LabelErrorNotice } from '@/components/label/LabelErrorNotice';
@@ -16,6 +15,8 @@ import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { TextField } from '@/components/TextField';
 import { describeFreeScans } from '@/copy/label';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useIsPro } from '@/hooks/useProAccess';
 
 const HEADINGS = {
@@ -27,6 +28,12 @@ const HEADINGS = {
     title: 'Type or paste the list.',
     description: "Copy it from the pack or the shop's page. Commas or new lines both work.",
   },
+};
+
+/** While typing, the field fits above the keyboard and scrolls inside, so the caret stays visible. */
+const INPUT_HEIGHTS = {
+  regular: { resting: 340, typing: 200 },
+  short: { resting: 220, typing: 110 },
 };
 
 /** Recognised text has a comma between names, so a short list shows before it is rated. */
@@ -56,6 +63,8 @@ export function LabelEditor({
   const [shortText, setShortText] = useState(
     isFromPhoto && isRecognizedListShort(text) ? text : null,
   );
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const inputHeights = INPUT_HEIGHTS[useIsShortWindow() ? 'short' : 'regular'];
   const isEmpty = text.trim() === '';
 
   function rateText(): void {
@@ -70,12 +79,7 @@ export function LabelEditor({
     <Screen
       // A new notice is at the top, so the page scrolls back to it.
       pageKey={`${rating.failureCount}:${shortText}`}
-      header={
-        <NavigationBar
-          exit="close"
-          trailing={!isPro && <Badge label={describeFreeScans(remainingCount)} />}
-        />
-      }
+      header={<NavigationBar exit="close" />}
       footer={
         <>
           <Button
@@ -84,7 +88,7 @@ export function LabelEditor({
             isDisabled={isEmpty || countCharacters(text) > MAX_LABEL_TEXT_LENGTH}
             onPress={rateText}
           />
-          {(isFromPhoto || isEmpty) && (
+          {(isFromPhoto || isEmpty) && !isKeyboardVisible && (
             <Button
               label={isFromPhoto ? 'Retake photo' : 'Use the camera instead'}
               variant="text"
@@ -96,9 +100,14 @@ export function LabelEditor({
       }
     >
       <Stack gap="xl">
-        <ScreenHeading {...HEADINGS[isFromPhoto ? 'photo' : 'typed']} />
-        {rating.error && <LabelErrorNotice error={rating.error} />}
-        {!rating.error && text === shortText && (
+        {!isKeyboardVisible && (
+          <ScreenHeading
+            {...HEADINGS[isFromPhoto ? 'photo' : 'typed']}
+            label={isPro ? undefined : describeFreeScans(remainingCount)}
+          />
+        )}
+        {rating.error && !isKeyboardVisible && <LabelErrorNotice error={rating.error} />}
+        {!rating.error && text === shortText && !isKeyboardVisible && (
           <Notice
             tone="warning"
             icon="alert-circle"
@@ -121,11 +130,9 @@ export function LabelEditor({
           autoCorrect={false}
           spellCheck={false}
           autoCapitalize="none"
-          style={styles.input}
+          style={{ height: inputHeights[isKeyboardVisible ? 'typing' : 'resting'] }}
         />
       </Stack>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ input: { minHeight: 300, maxHeight: 360 } });

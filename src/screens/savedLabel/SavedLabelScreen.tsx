@@ -10,9 +10,7 @@ import { NavigationBar } from '@/components/NavigationBar';
 import { saveOrReport } from '@/components/saveOrReport';
 import { Screen } from '@/components/Screen';
 import { Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
 import { showToast } from '@/components/Toast';
-import { formatDate } from '@/copy/dates';
 import { UNNAMED_PRODUCT } from '@/copy/label';
 import { usePartitions } from '@/hooks/usePartitions';
 import { useRegimen } from '@/hooks/useRegimen';
@@ -50,7 +48,7 @@ function SavedLabel({
   const actions = (
     <Row gap="sm">
       <IconButton
-        icon="pencil-outline"
+        icon="create-outline"
         accessibilityLabel="Rename"
         onPress={() => setOpenSheet('rename')}
       />
@@ -62,18 +60,10 @@ function SavedLabel({
     </Row>
   );
   return (
-    <Screen
-      header={
-        <NavigationBar trailing={actions}>
-          <Text role="heading" variant="bodyStrong" numberOfLines={2} maxFontSizeMultiplier={1.3}>
-            {label.productName ?? UNNAMED_PRODUCT}
-          </Text>
-        </NavigationBar>
-      }
-    >
+    <Screen header={<NavigationBar trailing={actions} />}>
       <LabelReport
         items={label.items}
-        caption={formatDate(label.date, 'long')}
+        saved={{ name: label.productName ?? UNNAMED_PRODUCT, date: label.date }}
         notice={isRatingOutdated(label.profile, profile) && <OutdatedRatingNotice label={label} />}
       />
       {openSheet === 'rename' && (

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useRemainingRatingCount } from '@/api/useLabelRating';
 import { Illustration, type IllustrationName } from '@/components/artwork/Illustration';
-import { Badge, ProBadge } from '@/components/Badge';
+import { ProBadge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card, FeatureCard } from '@/components/Card';
 import { Row, Stack } from '@/components/Stack';
@@ -20,7 +20,7 @@ interface ScannerSummaryProps {
   title: string;
   description: string;
   illustration: IllustrationName;
-  badge: ReactNode;
+  badge?: ReactNode;
 }
 
 function ScannerSummary({
@@ -33,8 +33,10 @@ function ScannerSummary({
   return (
     <Row gap="md">
       <Stack gap="xs" align="flex-start" isFlexible>
-        {badge}
-        <Text variant="subtitle">{title}</Text>
+        <Row gap="sm" isWrapping>
+          <Text variant="subtitle">{title}</Text>
+          {badge}
+        </Row>
         <Text variant="small" color="textSecondary">
           {description}
         </Text>
@@ -69,19 +71,12 @@ export function IngredientScanCard(): ReactElement {
   const isPro = useIsPro();
   const remainingCount = useRemainingRatingCount().data;
   const startIngredientScan = useStartIngredientScan();
-  const quotaBadge = (
-    <Badge
-      label={describeFreeScans(remainingCount)}
-      tone={remainingCount === 0 ? 'warning' : 'neutral'}
-    />
-  );
   return (
     <Card style={styles.card}>
       <ScannerSummary
         title="Ingredient Scan"
         description="Find out if a product suits your skin before you buy it."
         illustration="labelScan"
-        badge={!isPro && quotaBadge}
       />
       <Row gap="sm" isWrapping>
         <Button
@@ -100,6 +95,15 @@ export function IngredientScanCard(): ReactElement {
           style={styles.action}
         />
       </Row>
+      {!isPro && (
+        <Text
+          variant="smallStrong"
+          color={remainingCount === 0 ? 'warningText' : 'textSecondary'}
+          align="center"
+        >
+          {describeFreeScans(remainingCount)}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -41,7 +41,7 @@ export function ScanFailure({
   return (
     <Screen isCentered header={header} footer={footer}>
       {needsNewPhoto ? (
-        <PhotoStage uri={photoUri} title={title} message={message} />
+        <PhotoStage isRejected uri={photoUri} title={title} message={message} />
       ) : (
         <StatusMessage illustration={illustration} title={title} message={message} />
       )}
