@@ -15,6 +15,9 @@ const MAX_SIDE_LENGTH = 1600;
 /** sharp also renders SVG, whose cost no pixel limit bounds. */
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp'];
 
+// No image is processed twice, so the operation cache would only hold memory.
+sharp.cache(false);
+
 async function toGrayImage(pipeline: Sharp): Promise<GrayImage> {
   const { data, info } = await pipeline.grayscale().raw().toBuffer({ resolveWithObject: true });
   return { pixels: data, width: info.width, height: info.height };

@@ -10,12 +10,12 @@ export interface LineReading extends Reading {
   characterAspectRatio: number;
 }
 
-/** An excerpt is this many times as wide as high: about 20 characters. */
-const EXCERPT_ASPECT_RATIO = 6;
-const EXCERPT_STRETCH = 1.2;
+/** An excerpt is this many times as wide as high: about 16 characters. */
+const EXCERPT_ASPECT_RATIO = 5.5;
+const EXCERPT_STRETCH = 1.05;
 
 /** In strip pixels. The recogniser emits one label per 8 px, and drops narrower characters. */
-const CHARACTER_WIDTH = 19;
+const CHARACTER_WIDTH = 17;
 const MIN_STRETCH = 0.8;
 const MAX_STRETCH = 3;
 const RELIABLE_CONFIDENCE = 0.85;

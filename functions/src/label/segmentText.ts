@@ -25,7 +25,7 @@ interface Step {
   spelling?: string;
 }
 
-// Costs are in the unit of findMatches. A token costs less than an edit, so that a valid name
+// Costs are in the unit of editCosts.ts. A token costs less than an edit, so that a valid name
 // made of exact words is never corrected into a similar known name.
 const TOKEN_COST = 0.2;
 const RARITY_COST = 0.1;

@@ -21,8 +21,12 @@ const END_PADDING = 1.2;
 const MAX_GAP = 3;
 const CENTER_POINT_SPACING = 5;
 const MIN_LINE_WIDTH = 2;
+const MIN_ESTABLISHED_WIDTH = 3;
+const MIN_BRIDGE_THICKNESS = 1.9;
 
+// In pixels of the mask.
 const MIN_THICKNESS = 2;
+const THICKNESS_WINDOW = 20;
 
 function findRuns({ pixels, width, height }: GrayImage, x: number): Run[] {
   const runs: Run[] = [];
@@ -45,9 +49,12 @@ function getMean(values: number[]): number {
 
 /** Appends `run` to the longest of `traces`, unless it bridges two text lines. */
 function extendTraces(traces: Trace[], run: Run): void {
-  const establishedTraces = traces.filter(({ runs, thickness }) => runs.length > 3 * thickness);
+  const establishedTraces = traces.filter(
+    ({ runs, thickness }) => runs.length > MIN_ESTABLISHED_WIDTH * thickness,
+  );
   const longestTrace = traces.reduce((a, b) => (b.runs.length > a.runs.length ? b : a));
-  const isBridge = establishedTraces.length > 0 && run.thickness > 1.9 * longestTrace.thickness;
+  const isBridge =
+    establishedTraces.length > 0 && run.thickness > MIN_BRIDGE_THICKNESS * longestTrace.thickness;
   if (isBridge) {
     for (const trace of establishedTraces) trace.lastX = run.x;
     return;
@@ -55,7 +62,7 @@ function extendTraces(traces: Trace[], run: Run): void {
   longestTrace.runs.push(run);
   longestTrace.lastX = run.x;
   longestTrace.thickness +=
-    (run.thickness - longestTrace.thickness) / Math.min(longestTrace.runs.length, 20);
+    (run.thickness - longestTrace.thickness) / Math.min(longestTrace.runs.length, THICKNESS_WINDOW);
 }
 
 function findTraces(mask: GrayImage): Trace[] {
