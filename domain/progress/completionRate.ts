@@ -1,7 +1,7 @@
 import { addDays, listDates, type LocalDate } from '../time/localDate';
 import { listCompletedPeriods, type MonthSummaries } from './monthSummary';
 
-export const COMPLETION_WINDOW_DAYS = 30;
+const COMPLETION_WINDOW_DAYS = 30;
 
 /**
  * Returns the fraction of recent days that are complete, or null when no day counts yet. Days

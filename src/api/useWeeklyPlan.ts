@@ -18,7 +18,7 @@ import type { WeeklyPlan } from '@/store/schemas/weeklyPlan';
 import { coversCheckIns, getCurrentPlan, getRoutineVersion } from '@/store/weeklyPlanState';
 
 export type WeeklyPlanResult =
-  | { status: 'loading' }
+  | { status: 'loading'; checkIns: CheckInSummary[] }
   | { status: 'failed'; errorCode: ApiErrorCode | 'storageError'; retry(): void }
   | { status: 'tooFewCheckIns'; missingCheckInCount: number; checkIns: CheckInSummary[] }
   | { status: 'ready'; plan: WeeklyPlan };
@@ -49,6 +49,7 @@ export function useWeeklyPlan(): WeeklyPlanResult {
     await database.weeklyPlan.update((previous) => ({
       id: system.createId(),
       weekStart,
+      proposedDate: today,
       routineVersion,
       checkIns,
       lastChangeDate: previous?.lastChangeDate ?? null,
@@ -67,7 +68,7 @@ export function useWeeklyPlan(): WeeklyPlanResult {
   });
   const retry = (): void => void refetch({ cancelRefetch: false });
 
-  if (evidence.status === 'loading') return { status: 'loading' };
+  if (evidence.status === 'loading') return { status: 'loading', checkIns };
   if (evidence.status === 'failed') {
     return { status: 'failed', errorCode: 'storageError', retry: evidence.retry };
   }
@@ -75,7 +76,7 @@ export function useWeeklyPlan(): WeeklyPlanResult {
   const { missingCheckInCount } = data?.status === 'tooFewCheckIns' ? data : evidence;
   if (missingCheckInCount > 0) return { status: 'tooFewCheckIns', missingCheckInCount, checkIns };
   if (!isPro) return { status: 'failed', errorCode: 'proRequired', retry };
-  if (!error) return { status: 'loading' };
+  if (!error) return { status: 'loading', checkIns };
   return {
     status: 'failed',
     errorCode: error instanceof ApiError ? error.code : 'storageError',

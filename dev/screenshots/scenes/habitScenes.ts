@@ -46,7 +46,7 @@ async function seedIrritatedWeek({ backend }: FakeServices, database: Database):
 }
 
 const checkInScenes: Scene[] = [
-  { name: 'check-in-prompts', user: REGULAR_USER, steps: [{ scrollTo: "How's your skin" }] },
+  { name: 'check-in-prompts', user: REGULAR_USER, steps: [{ scrollTo: 'Weekly plan' }] },
   { name: 'check-in-empty', steps: [OPEN_CHECK_IN] },
   { name: 'check-in-no-score', steps: [OPEN_CHECK_IN, { press: 'Save' }] },
   { name: 'check-in-filled', steps: FILL_CHECK_IN },

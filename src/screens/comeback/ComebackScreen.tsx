@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getRestartAdvice, isLapsed } from '@domain/progress/comeback';
 import { formatCount } from '@domain/text/phrases';
@@ -19,6 +20,7 @@ import { useProgress } from '@/hooks/useProgress';
 import { useRegimen } from '@/hooks/useRegimen';
 import type { ScreenProps } from '@/navigation/routes';
 import { getRoutinePlans } from '@/store/profileStore';
+import { SPACING } from '@/theme';
 
 export function ComebackScreen({ navigation }: ScreenProps<'Comeback'>): ReactElement {
   const progress = useProgress();
@@ -52,7 +54,7 @@ export function ComebackScreen({ navigation }: ScreenProps<'Comeback'>): ReactEl
             align="center"
             label="Welcome back"
             title="Good to see you."
-            description="Your routines are right where you left them. One is all today needs."
+            description="Everything is where you left it. One routine is all it takes to get going again."
           />
         </Stack>
       </Reveal>
@@ -63,7 +65,7 @@ export function ComebackScreen({ navigation }: ScreenProps<'Comeback'>): ReactEl
               <ListRow icon="leaf-outline" label="Ease back in" description={advice} />
             </ListGroup>
           )}
-          <Card variant="tinted">
+          <Card variant="tinted" style={styles.stats}>
             <StatRow
               stats={[
                 { label: 'Longest streak', value: formatCount(progress.longestStreak, 'day') },
@@ -77,3 +79,5 @@ export function ComebackScreen({ navigation }: ScreenProps<'Comeback'>): ReactEl
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ stats: { paddingHorizontal: SPACING.sm } });

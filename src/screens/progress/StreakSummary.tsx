@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { COMPLETION_WINDOW_DAYS, getCompletionRate } from '@domain/progress/completionRate';
+import { getCompletionRate } from '@domain/progress/completionRate';
 import type { Progress } from '@domain/progress/progress';
 import { formatCount } from '@domain/text/phrases';
 import type { LocalDate } from '@domain/time/localDate';
@@ -26,7 +26,7 @@ function describeStreak(progress: Progress, today: LocalDate): string {
   }
   return currentStreak > 1 && currentStreak === longestStreak
     ? 'Your longest run yet.'
-    : 'Today is in the bag.';
+    : 'Today is done.';
 }
 
 export function StreakSummary(): ReactElement {
@@ -56,22 +56,25 @@ export function StreakSummary(): ReactElement {
         <Text variant="quote">{describeStreak(progress, today)}</Text>
       </Stack>
       <Divider />
-      <StatRow
-        stats={[
-          { label: 'Longest streak', value: formatCount(longestStreak, 'day') },
-          {
-            label: `${COMPLETION_WINDOW_DAYS}-day rate`,
-            value: completionRate === null ? '–' : `${Math.round(completionRate * 100)}%`,
-          },
-          { label: 'Level', value: String(level) },
-        ]}
-      />
+      <View style={styles.stats}>
+        <StatRow
+          stats={[
+            { label: 'Longest streak', value: formatCount(longestStreak, 'day') },
+            {
+              label: 'Completion rate',
+              value: completionRate === null ? '–' : `${Math.round(completionRate * 100)}%`,
+            },
+            { label: 'Level', value: String(level) },
+          ]}
+        />
+      </View>
     </FeatureCard>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg },
+  stats: { marginHorizontal: -SPACING.md },
   glow: {
     position: 'absolute',
     top: -130,

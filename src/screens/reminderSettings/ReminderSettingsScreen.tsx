@@ -73,7 +73,7 @@ export function ReminderSettingsScreen(): ReactElement {
 
   return (
     <Screen header={<NavigationBar />} footer={footer}>
-      <ScreenHeading title="Reminders" description="Pick the times you're already at the sink." />
+      <ScreenHeading title="Reminders" description="Set them for when you're at the sink." />
       <Stack gap="md">
         {isDenied && (
           <Notice

@@ -24,7 +24,7 @@ export function CurrentRoutines(): ReactElement {
           key={period}
           icon={PERIOD_ICONS[period]}
           label={getRoutineTitle(period)}
-          description={routines[period].steps.map((step) => describeStep(step, period)).join(' · ')}
+          description={routines[period].steps.map((step) => describeStep(step, period)).join(', ')}
         />
       ))}
     </ListGroup>

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { formatCount } from '@domain/text/phrases';
 
 import { Button } from '@/components/Button';
-import { ScreenHeading, Section } from '@/components/Heading';
+import { ScreenHeading } from '@/components/Heading';
 import { NavigationBar } from '@/components/NavigationBar';
 import { Reveal } from '@/components/Reveal';
 import { RoutineDiff } from '@/components/routine/RoutineDiff';
@@ -71,20 +71,10 @@ export function ProposalPage({ plan, tapGuard }: ProposalPageProps): ReactElemen
           }
         />
         <Reveal>
-          <CheckInWeek
-            endDate={checkIns.at(-1)?.date ?? today}
-            checkIns={checkIns}
-            summary={summary}
-          />
+          <CheckInWeek endDate={plan.proposedDate} checkIns={checkIns} summary={summary} />
         </Reveal>
         <Reveal index={1}>
-          {changes.length > 0 ? (
-            <RoutineDiff changes={changes} />
-          ) : (
-            <Section title="Staying as they are">
-              <CurrentRoutines />
-            </Section>
-          )}
+          {changes.length > 0 ? <RoutineDiff changes={changes} /> : <CurrentRoutines />}
         </Reveal>
       </Stack>
     </Screen>

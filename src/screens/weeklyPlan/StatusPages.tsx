@@ -9,12 +9,14 @@ import { formatCount } from '@domain/text/phrases';
 import { Button } from '@/components/Button';
 import { useCheckInEditor } from '@/components/checkIn/useCheckInEditor';
 import { ScreenHeading, Section } from '@/components/Heading';
+import { ListGroup, ListRow } from '@/components/List';
 import { NavigationBar } from '@/components/NavigationBar';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { Stack } from '@/components/Stack';
 import { StatusMessage } from '@/components/StatusMessage';
 import { API_ERROR_COPY, type ErrorCopy } from '@/copy/errors';
+import { getRoutineTitle } from '@/copy/routine';
 import { useProAccess } from '@/hooks/useProAccess';
 import { useToday } from '@/providers/NowProvider';
 
@@ -30,12 +32,16 @@ const ERROR_COPY: Record<ApiErrorCode | 'storageError', ErrorCopy> = {
   },
 };
 
-export function LoadingPage(): ReactElement {
+export function LoadingPage({ checkIns }: { checkIns: CheckInSummary[] }): ReactElement {
   return (
     <Screen header={<NavigationBar />}>
       <Stack gap="lg" aria-busy aria-live="polite">
         <ScreenHeading label="Weekly plan" title="Reading your week…" />
-        <Skeleton height={176} />
+        <CheckInWeek
+          endDate={useToday()}
+          checkIns={checkIns}
+          summary="Looking at your check-ins, scans and skipped steps."
+        />
         <Skeleton height={220} />
       </Stack>
     </Screen>
@@ -127,9 +133,23 @@ export function AcceptedPage({ changes, isBusy }: AcceptedPageProps): ReactEleme
       <StatusMessage
         illustration="complete"
         title={changes.length > 0 ? 'Your routine is updated.' : "You're set for the week."}
-        message={[...changes.map(({ detail }) => detail), 'Your next plan is on Monday.'].join(' ')}
+        message="Your next plan is on Monday."
       >
-        <CurrentRoutines />
+        {changes.length > 0 ? (
+          <ListGroup>
+            {changes.map(({ period, stepType, detail }) => (
+              <ListRow
+                key={`${period}-${stepType}`}
+                icon="checkmark"
+                tone="success"
+                label={getRoutineTitle(period)}
+                description={detail}
+              />
+            ))}
+          </ListGroup>
+        ) : (
+          <CurrentRoutines />
+        )}
       </StatusMessage>
     </Screen>
   );

@@ -12,7 +12,7 @@ export function WeeklyPlanScreen(): ReactElement {
   const tapGuard = useTapGuard();
   switch (result.status) {
     case 'loading':
-      return <LoadingPage />;
+      return <LoadingPage checkIns={result.checkIns} />;
     case 'failed':
       return <FailedPage errorCode={result.errorCode} onRetry={result.retry} />;
     case 'tooFewCheckIns':

@@ -9,6 +9,7 @@ export const weeklyPlanSchema = z.nullable(
   z.object({
     id: z.string(),
     weekStart: localDateSchema,
+    proposedDate: localDateSchema,
     /** The routine version that `changes` apply to. A proposal for another version is void. */
     routineVersion: z.int(),
     /** The check-ins that the plan is based on. */

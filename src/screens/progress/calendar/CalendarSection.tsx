@@ -63,13 +63,15 @@ export function CalendarSection(): ReactElement {
   const summaries = useStore(activity.summaries);
   const excusedDates = useStore(travelLog.state, (log) => log.excusedDates);
   const today = useToday();
-  const quizMonth = getMonth(useQuizDate());
+  const quizDate = useQuizDate();
   const isFocused = useIsFocused();
   const [monthOffset, setMonthOffset] = useState(0);
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
 
   const month = addMonths(getMonth(today), monthOffset);
-  const hasEarlierMonth = [quizMonth, ...Object.keys(summaries)].some((other) => other < month);
+  const hasEarlierMonth = [getMonth(quizDate), ...Object.keys(summaries)].some(
+    (other) => other < month,
+  );
   const weeks = listCalendarWeeks(month, summaries, excusedDates);
   const completeDayCount = weeks.flat().filter((day) => day?.completedPeriods.length).length;
 
@@ -83,7 +85,7 @@ export function CalendarSection(): ReactElement {
             </Text>
             <Text variant="small" color="textSecondary">
               {completeDayCount === 0
-                ? 'No routines yet'
+                ? 'No days done yet'
                 : `${formatCount(completeDayCount, 'day')} done`}
             </Text>
           </Stack>
@@ -108,6 +110,7 @@ export function CalendarSection(): ReactElement {
                     <DayCell
                       key={day.date}
                       day={day}
+                      quizDate={quizDate}
                       today={today}
                       onPress={() => setSelectedDate(day.date)}
                     />

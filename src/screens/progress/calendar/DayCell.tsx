@@ -28,30 +28,31 @@ function describeCompletion([first, second]: Period[]): string {
 
 interface DayCellProps {
   day: CalendarDay;
+  quizDate: LocalDate;
   today: LocalDate;
   onPress(): void;
 }
 
-export function DayCell({ day, today, onPress }: DayCellProps): ReactElement {
+export function DayCell({ day, quizDate, today, onPress }: DayCellProps): ReactElement {
   const styles = useStyles();
   const { date, completedPeriods, joinsPrevious, joinsNext } = day;
   const completion = COMPLETIONS[completedPeriods.length] ?? COMPLETIONS[0];
-  const isUpcoming = date > today && completedPeriods.length === 0;
+  const isOutOfRange = (date < quizDate || date > today) && completedPeriods.length === 0;
   const isToday = date === today;
   const dateLabel = `${formatDate(date, 'weekdayLong')}${isToday ? ', today' : ''}`;
   const weekdayIndex = getWeekdayIndex(date);
   return (
     <Touchable
       accessibilityLabel={
-        isUpcoming ? dateLabel : `${dateLabel}, ${describeCompletion(completedPeriods)}`
+        isOutOfRange ? dateLabel : `${dateLabel}, ${describeCompletion(completedPeriods)}`
       }
-      isDisabled={isUpcoming}
+      isDisabled={isOutOfRange}
       onPress={onPress}
       style={styles.cell}
     >
       {joinsPrevious && weekdayIndex > 0 && <View style={[styles.link, styles.previousLink]} />}
       {joinsNext && weekdayIndex < 6 && <View style={[styles.link, styles.nextLink]} />}
-      <View style={[styles.disc, !isUpcoming && styles[completion.style]]}>
+      <View style={[styles.disc, !isOutOfRange && styles[completion.style]]}>
         <Text variant="smallStrong" color={completion.color} maxFontSizeMultiplier={1.15}>
           {getDayOfMonth(date)}
         </Text>
@@ -85,7 +86,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: '50%',
     height: DISC_SIZE,
     backgroundColor: colors.accent,
-    opacity: 0.16,
+    opacity: 0.22,
   },
   previousLink: { left: 0 },
   nextLink: { right: 0 },

@@ -6,7 +6,7 @@ import { countDaysBetween } from '@domain/time/localDate';
 
 import { useTheme } from '@/theme';
 
-import { PLOT_BOTTOM, type ChartLayout } from './chartLayout';
+import { PLOT_BOTTOM, PLOT_TOP, type ChartLayout } from './chartLayout';
 
 export interface MarksProps {
   points: readonly ScorePoint[];
@@ -16,12 +16,16 @@ export interface MarksProps {
 
 const BAR_WIDTH_SHARE = 0.66;
 
-/** One bar per day, darker for a higher feel score. */
+/** One bar per day. A day without data is an empty track. */
 export function BarMarks({ points, selectedPoint, layout }: MarksProps): ReactElement {
   const { colors } = useTheme();
   const width = layout.dayWidth * BAR_WIDTH_SHARE;
+  const trackPath = layout.dates
+    .map((date) => `M${layout.getX(date)} ${PLOT_TOP + width / 2}V${PLOT_BOTTOM - width / 2}`)
+    .join('');
   return (
     <>
+      <Path d={trackPath} stroke={colors.inset} strokeWidth={width} strokeLinecap="round" />
       {points.map((point) => (
         <Rect
           key={point.date}
@@ -30,8 +34,8 @@ export function BarMarks({ points, selectedPoint, layout }: MarksProps): ReactEl
           width={width}
           height={PLOT_BOTTOM - layout.getY(point.value)}
           rx={width / 2}
-          fill={point === selectedPoint ? colors.text : colors.accent}
-          opacity={point === selectedPoint ? 1 : 0.35 + 0.13 * point.value}
+          fill={colors.accent}
+          opacity={point === selectedPoint ? 1 : 0.8}
         />
       ))}
     </>
@@ -67,6 +71,14 @@ export function LineMarks({ points, selectedPoint, layout }: MarksProps): ReactE
       </Defs>
       <Path d={`${fullPath}V${PLOT_BOTTOM}H${startX}Z`} fill={`url(#${gradientId})`} />
       <Path d={fullPath} {...line} strokeLinecap="round" strokeDasharray={[0.1, 4.5]} />
+      {points.length === 1 && (
+        <Path
+          d={`M${layout.left} ${selectedCenter.cy}H${layout.right}`}
+          stroke={colors.accent}
+          strokeDasharray={[4, 4]}
+          opacity={0.5}
+        />
+      )}
       <Path d={solidPath} {...line} strokeLinejoin="round" />
       {points.map(({ date, value }) => (
         <Circle
@@ -77,7 +89,8 @@ export function LineMarks({ points, selectedPoint, layout }: MarksProps): ReactE
           fill={colors.accent}
         />
       ))}
-      <Circle {...selectedCenter} r={5} fill={colors.text} stroke={colors.card} strokeWidth={2} />
+      <Circle {...selectedCenter} r={9} fill={colors.accent} opacity={0.2} />
+      <Circle {...selectedCenter} r={5} fill={colors.accent} stroke={colors.card} strokeWidth={2} />
     </>
   );
 }

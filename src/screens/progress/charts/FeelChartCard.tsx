@@ -56,7 +56,7 @@ export function FeelChartCard(series: SeriesProps): ReactElement {
       badge={<Badge label={getFeelLabel(average)} tone="accent" />}
       summary={
         isSingle
-          ? 'One check-in so far. A few more will show a pattern.'
+          ? 'One check-in in this period. A few more will show a pattern.'
           : `Good or great on ${goodCount} of ${formatCount(values.length, 'check-in')}.`
       }
       axis={FEEL_AXIS}

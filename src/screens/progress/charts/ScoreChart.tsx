@@ -36,9 +36,9 @@ export interface ScoreChartProps {
   formatValue(value: number): string;
 }
 
-type AxesProps = Pick<ScoreChartProps, 'range' | 'axis' | 'changeDates'> & { layout: ChartLayout };
+type AxesProps = Pick<ScoreChartProps, 'range' | 'axis'> & { layout: ChartLayout };
 
-function Axes({ range, axis, changeDates, layout }: AxesProps): ReactElement {
+function Axes({ range, axis, layout }: AxesProps): ReactElement {
   const { colors } = useTheme();
   const { startDate, endDate } = range;
   const { left, right, getX, getY } = layout;
@@ -65,17 +65,16 @@ function Axes({ range, axis, changeDates, layout }: AxesProps): ReactElement {
       <SvgText {...dateLabel} x={right} textAnchor="end">
         Today
       </SvgText>
-      {changeDates.map((date) => (
-        <G key={date}>
-          <Path
-            d={`M${getX(date)} ${PLOT_TOP}V${PLOT_BOTTOM}`}
-            stroke={colors.textSecondary}
-            strokeDasharray={[2, 3]}
-            opacity={0.6}
-          />
-          <Path d={`M${getX(date)} ${PLOT_BOTTOM + 2}l4.5 7h-9z`} fill={colors.textSecondary} />
-        </G>
-      ))}
+    </>
+  );
+}
+
+function ChangeMarker({ x }: { x: number }): ReactElement {
+  const color = useTheme().colors.textSecondary;
+  return (
+    <>
+      <Path d={`M${x} ${PLOT_TOP - 6}V${PLOT_BOTTOM}`} stroke={color} strokeDasharray={[2, 3]} />
+      <Path d={`M${x} ${PLOT_BOTTOM + 2}l4.5 7h-9z`} fill={color} />
     </>
   );
 }
@@ -86,7 +85,9 @@ export function ScoreChart({
   points,
   Marks,
   formatValue,
-  ...axesProps
+  range,
+  axis,
+  changeDates,
 }: ScoreChartProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -94,7 +95,7 @@ export function ScoreChart({
   const [width, setWidth] = useState(INITIAL_WIDTH);
   const [tooltipWidth, setTooltipWidth] = useState(0);
   const [touchedDate, setTouchedDate] = useState<LocalDate>();
-  const layout = createChartLayout(width, axesProps.range, axesProps.axis);
+  const layout = createChartLayout(width, range, axis);
   const selectedPoint = points.find(({ date }) => date === touchedDate) ?? points.at(-1);
   const selectedX = selectedPoint ? layout.getX(selectedPoint.date) : 0;
   const tooltipLeft = Math.max(0, Math.min(selectedX - tooltipWidth / 2, width - tooltipWidth));
@@ -119,16 +120,19 @@ export function ScoreChart({
       style={styles.chart}
     >
       <Svg width={width} height={CHART_HEIGHT}>
-        <Axes layout={layout} {...axesProps} />
+        <Axes layout={layout} range={range} axis={axis} />
         {selectedPoint && (
           <>
+            <Marks points={points} selectedPoint={selectedPoint} layout={layout} />
             <Path
-              d={`M${selectedX} ${TOOLTIP_HEIGHT / 2}V${layout.getY(selectedPoint.value)}`}
+              d={`M${selectedX} ${TOOLTIP_HEIGHT / 2}V${layout.getY(selectedPoint.value) - 3}`}
               stroke={colors.text}
             />
-            <Marks points={points} selectedPoint={selectedPoint} layout={layout} />
           </>
         )}
+        {changeDates.map((date) => (
+          <ChangeMarker key={date} x={layout.getX(date)} />
+        ))}
       </Svg>
       {selectedPoint && (
         <View

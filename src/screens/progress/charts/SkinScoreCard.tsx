@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { SCORE_NOISE } from '@domain/contracts/analyzeSkin';
@@ -8,16 +7,16 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { StatusMessage } from '@/components/StatusMessage';
 import { formatDate } from '@/copy/dates';
-import { useIsPro, useProAccess } from '@/hooks/useProAccess';
+import { useIsPro } from '@/hooks/useProAccess';
+import { useStartSkinScan } from '@/hooks/useScanAccess';
 
 import { ChartCard, type SeriesProps } from './ChartCard';
 import { createScoreAxis } from './chartLayout';
 import { LineMarks } from './ChartMarks';
 
 function EmptyScoreCard(): ReactElement {
-  const navigation = useNavigation();
   const isPro = useIsPro();
-  const { isChecking, runWithPro } = useProAccess();
+  const startSkinScan = useStartSkinScan();
   return (
     <Card>
       <StatusMessage
@@ -27,14 +26,11 @@ function EmptyScoreCard(): ReactElement {
         message="A selfie scan scores how your skin looks. One a week is enough to show a trend."
       >
         <Button
-          label={isPro ? 'Take a skin scan' : 'Unlock with Pro'}
+          label={isPro ? 'Take a skin scan' : 'Unlock skin scans'}
           icon={isPro ? undefined : 'lock-closed'}
           variant="tinted"
           isCompact
-          isLoading={isChecking}
-          onPress={() =>
-            void runWithPro('skinScan', () => navigation.navigate('Tabs', { screen: 'Scan' }))
-          }
+          onPress={startSkinScan}
         />
       </StatusMessage>
     </Card>
@@ -64,7 +60,7 @@ export function SkinScoreCard(series: SeriesProps): ReactElement {
       badge={!isSingle && <ChangeBadge change={latest.value - first.value} />}
       summary={
         isSingle
-          ? 'One scan so far. Scan again in a week, in the same light.'
+          ? 'One scan in this period. Scan weekly, in the same light, to see a trend.'
           : `From ${first.value} on ${formatDate(first.date, 'medium')} to ${latest.value} on ${formatDate(latest.date, 'medium')}.`
       }
       axis={createScoreAxis(series.points)}

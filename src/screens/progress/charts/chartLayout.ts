@@ -1,11 +1,11 @@
 import type { DateRange, ScorePoint } from '@domain/progress/scoreSeries';
-import { countDaysBetween, type LocalDate } from '@domain/time/localDate';
+import { countDaysBetween, listDates, type LocalDate } from '@domain/time/localDate';
 
 export const CHART_HEIGHT = 168;
 /** The space above the plot holds the tooltip, and the space below it the dates. */
 export const PLOT_TOP = 36;
 export const PLOT_BOTTOM = CHART_HEIGHT - 26;
-const PLOT_RIGHT_INSET = 4;
+const PLOT_RIGHT_INSET = 8;
 
 export interface ValueAxis {
   min: number;
@@ -18,6 +18,8 @@ export interface ValueAxis {
 export interface ChartLayout {
   left: number;
   right: number;
+  /** Every date of the range, each of which has a column. */
+  dates: LocalDate[];
   dayWidth: number;
   /** Returns the centre of the column of `date`. */
   getX(date: LocalDate): number;
@@ -27,10 +29,12 @@ export interface ChartLayout {
 export function createChartLayout(width: number, range: DateRange, axis: ValueAxis): ChartLayout {
   const left = axis.width;
   const right = width - PLOT_RIGHT_INSET;
-  const dayWidth = (right - left) / (countDaysBetween(range.startDate, range.endDate) + 1);
+  const dates = listDates(range.startDate, countDaysBetween(range.startDate, range.endDate) + 1);
+  const dayWidth = (right - left) / dates.length;
   return {
     left,
     right,
+    dates,
     dayWidth,
     getX: (date) => left + (countDaysBetween(range.startDate, date) + 0.5) * dayWidth,
     getY: (value) =>
