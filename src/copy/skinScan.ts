@@ -114,5 +114,5 @@ export function describeScoreChange({ direction, points }: ScoreChange): string 
 export function getRednessCaveat(analysis: SkinAnalysis, monkTone: number): string | null {
   const hasRedness = listVisibleConcerns(analysis).some(({ type }) => type === 'redness');
   if (hasRedness || monkTone < MIN_MONK_TONE_WITH_HIDDEN_REDNESS) return null;
-  return 'A photo can miss redness on your skin tone. If your skin stings, itches or feels hot, go by that.';
+  return 'A photo can miss redness on your skin tone. Watch for stinging, itching or heat.';
 }

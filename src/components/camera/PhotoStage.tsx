@@ -10,9 +10,9 @@ import Animated, {
 
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
-import { RADIUS, useTheme } from '@/theme';
+import { RADIUS, SPACING, useTheme } from '@/theme';
 
-import { Icon } from '../Icon';
+import { Badge } from '../Badge';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { PhotoFrame } from './PhotoFrame';
@@ -47,7 +47,7 @@ interface PhotoStageProps {
   message: string;
   /** Sweeps a line over the photo. */
   isScanning?: boolean;
-  /** Dims the photo and marks it as unusable. */
+  /** Marks the photo as unusable. */
   isRejected?: boolean;
   children?: ReactNode;
 }
@@ -61,7 +61,6 @@ export function PhotoStage({
   isRejected,
   children,
 }: PhotoStageProps): ReactElement {
-  const { colors } = useTheme();
   const isShortWindow = useIsShortWindow();
   const heightRatio = PHOTO_HEIGHT_RATIO[isShortWindow ? 'short' : 'regular'];
   const height = useWindowDimensions().height * heightRatio;
@@ -70,12 +69,8 @@ export function PhotoStage({
       <PhotoFrame uri={uri} accessibilityLabel="Your photo" style={[styles.photo, { height }]}>
         {isScanning && <ScanLine distance={height} />}
         {isRejected && (
-          <Stack
-            align="center"
-            justify="center"
-            style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-          >
-            <Icon name="alert-circle" size={48} color="warning" />
+          <Stack style={styles.rejection}>
+            <Badge label="Not usable" tone="warning" icon="alert-circle" />
           </Stack>
         )}
       </PhotoFrame>
@@ -94,6 +89,7 @@ export function PhotoStage({
 
 const styles = StyleSheet.create({
   photo: { borderRadius: RADIUS.sheet },
+  rejection: { position: 'absolute', bottom: SPACING.md },
   scanLine: {
     position: 'absolute',
     top: -TRAIL_HEIGHT,

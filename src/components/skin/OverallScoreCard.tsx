@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { getScoreChange } from '@domain/skin/scoreChange';
 
@@ -26,11 +27,15 @@ export function OverallScoreCard({
     <FeatureCard>
       <Row gap="md">
         <Stack isFlexible align="flex-start">
-          <Stack accessible accessibilityLabel={`Overall score: ${analysis.overall} out of 100`}>
+          <Stack
+            style={styles.score}
+            accessible
+            accessibilityLabel={`Overall score: ${analysis.overall} out of 100`}
+          >
             <Text variant="label" color="accentText">
               Overall
             </Text>
-            <Row gap="xs" align="baseline">
+            <Row gap="xs" align="baseline" isWrapping>
               <Text variant="numeral" maxFontSizeMultiplier={1}>
                 {analysis.overall}
               </Text>
@@ -60,3 +65,5 @@ export function OverallScoreCard({
     </FeatureCard>
   );
 }
+
+const styles = StyleSheet.create({ score: { alignSelf: 'stretch' } });

@@ -32,7 +32,7 @@ const HEADINGS = {
 
 /** While typing, the field fits above the keyboard and scrolls inside, so the caret stays visible. */
 const INPUT_HEIGHTS = {
-  regular: { resting: 340, typing: 200 },
+  regular: { resting: 310, typing: 200 },
   short: { resting: 220, typing: 110 },
 };
 

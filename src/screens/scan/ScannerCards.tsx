@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { useRemainingRatingCount } from '@/api/useLabelRating';
 import { Illustration, type IllustrationName } from '@/components/artwork/Illustration';
@@ -21,6 +21,7 @@ interface ScannerSummaryProps {
   description: string;
   illustration: IllustrationName;
   badge?: ReactNode;
+  onPress(): void;
 }
 
 function ScannerSummary({
@@ -28,21 +29,25 @@ function ScannerSummary({
   description,
   illustration,
   badge,
+  onPress,
 }: ScannerSummaryProps): ReactElement {
   const isShortWindow = useIsShortWindow();
   return (
-    <Row gap="md">
-      <Stack gap="xs" align="flex-start" isFlexible>
-        <Row gap="sm" isWrapping>
-          <Text variant="subtitle">{title}</Text>
-          {badge}
-        </Row>
-        <Text variant="small" color="textSecondary">
-          {description}
-        </Text>
-      </Stack>
-      <Illustration name={illustration} size={isShortWindow ? 64 : 92} />
-    </Row>
+    // A larger target for the button below it, which is the one that screen readers announce.
+    <Pressable accessible={false} tabIndex={-1} onPress={onPress}>
+      <Row gap="md">
+        <Stack gap="xs" align="flex-start" isFlexible>
+          <Row gap="sm" isWrapping>
+            <Text variant="subtitle">{title}</Text>
+            {badge}
+          </Row>
+          <Text variant="small" color="textSecondary">
+            {description}
+          </Text>
+        </Stack>
+        <Illustration name={illustration} size={isShortWindow ? 64 : 92} />
+      </Row>
+    </Pressable>
   );
 }
 
@@ -56,6 +61,7 @@ export function SkinScanCard(): ReactElement {
         description="One selfie, four scores, and what to do about them."
         illustration="skinScan"
         badge={!isPro && <ProBadge />}
+        onPress={startSkinScan}
       />
       <Button
         label="Scan my skin"
@@ -71,12 +77,14 @@ export function IngredientScanCard(): ReactElement {
   const isPro = useIsPro();
   const remainingCount = useRemainingRatingCount().data;
   const startIngredientScan = useStartIngredientScan();
+  const openCamera = (): void => startIngredientScan({ source: 'camera' });
   return (
     <Card style={styles.card}>
       <ScannerSummary
         title="Ingredient Scan"
         description="Find out if a product suits your skin before you buy it."
         illustration="labelScan"
+        onPress={openCamera}
       />
       <Row gap="sm" isWrapping>
         <Button
@@ -84,7 +92,7 @@ export function IngredientScanCard(): ReactElement {
           accessibilityLabel="Ingredient Scan: scan a label"
           variant="tinted"
           icon="camera-outline"
-          onPress={() => startIngredientScan({ source: 'camera' })}
+          onPress={openCamera}
           style={styles.action}
         />
         <Button

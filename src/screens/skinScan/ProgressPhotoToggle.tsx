@@ -14,7 +14,7 @@ const LABEL = 'Save as progress photo';
 
 function describeState(isOn: boolean, isPending: boolean): string {
   if (isPending) return isOn ? 'Saving…' : 'Deleting…';
-  return isOn ? 'Saved to your Progress tab.' : 'Otherwise the photo is deleted when you leave.';
+  return isOn ? 'Saved to your Progress tab.' : "Or it's deleted when you leave.";
 }
 
 export function ProgressPhotoToggle({

@@ -4,11 +4,11 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
 import { getSkinScanKey } from '@/store/scanRecords';
 import type { PhotoScan } from '@/store/schemas/skinScan';
 import { SCREEN_PADDING, SPACING } from '@/theme';
 
+import { NextPhotoTile } from './NextPhotoTile';
 import { TimelinePhoto } from './TimelinePhoto';
 
 interface PhotoStripProps {
@@ -61,6 +61,7 @@ export function PhotoStrip({ scans, onEndReached }: PhotoStripProps): ReactEleme
         onEndReached={onEndReached}
         style={styles.strip}
         contentContainerStyle={styles.stripContent}
+        ListFooterComponent={scans.length === 1 ? NextPhotoTile : null}
         renderItem={({ item }) => (
           <TimelinePhoto
             scan={item}
@@ -69,24 +70,21 @@ export function PhotoStrip({ scans, onEndReached }: PhotoStripProps): ReactEleme
           />
         )}
       />
-      {isChoosing ? (
+      {isChoosing && (
         <Notice
           tone="accent"
           icon="images-outline"
           message={chosenScan ? 'Now choose the second photo.' : 'Choose two photos to compare.'}
           action={{ label: 'Cancel', onPress: stopChoosing }}
         />
-      ) : scans.length > 1 ? (
+      )}
+      {!isChoosing && scans.length > 1 && (
         <Button
           label="Compare two photos"
           variant="tinted"
           icon="git-compare-outline"
           onPress={startComparison}
         />
-      ) : (
-        <Text variant="small" color="textSecondary">
-          Save a photo with your next scan to see the two side by side.
-        </Text>
       )}
     </>
   );

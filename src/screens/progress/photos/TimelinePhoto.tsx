@@ -12,7 +12,7 @@ import { useToday } from '@/providers/NowProvider';
 import type { PhotoScan } from '@/store/schemas/skinScan';
 import { COLORS, createThemedStyles, RADIUS, SPACING } from '@/theme';
 
-const PHOTO_WIDTH = 132;
+export const PHOTO_WIDTH = 132;
 const MARKER_SIZE = 26;
 
 interface TimelinePhotoProps {
@@ -42,11 +42,11 @@ export function TimelinePhoto({ scan, isSelected, onPress }: TimelinePhotoProps)
           </View>
         )}
       </ProgressPhoto>
-      <Row gap="sm" justify="space-between" style={styles.caption}>
+      <Row gap="sm" align="baseline" style={styles.caption}>
+        <Text variant="cardTitle">{overall}</Text>
         <Text variant="small" color="textSecondary" style={styles.date}>
           {formatScanDate(scan.date, today)}
         </Text>
-        <Text variant="cardTitle">{overall}</Text>
       </Row>
     </Touchable>
   );
