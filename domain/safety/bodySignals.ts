@@ -135,7 +135,8 @@ export const BODY_SIGNALS = {
     (putting|applying|using|trying), just (had|ate)`,
   treatment: `adapalene, differin, benzoyl, tret*, retinoid, salicylic, azelaic, acne (gel|cream|treatment)`,
   medicine: `medicines?, medications?, meds, antibiotics?, pills?, tablets?, drugs?, doxy*, mino(cycline)?,
-    lymecycline, bactrim, penicillin, amoxicillin, lamotrigine, allopurinol, accutane, isotretinoin`,
+    lymecycline, bactrim, penicillin, amoxicillin, lamotrigine, allopurinol, accutane, isotretinoin,
+    \\w+(cycline|cillin|mycin), roaccutane, ibuprofen, prescription`,
   exercise: `run(s|ning)?, jog*, gym, work ?outs?, working out, cardio, training, exercis*, cycling,
     football, sprint*, stairs, match, lifting, hike, hiking, swim*`,
   everydayPuffiness: `mornings, (every|each|in the) morning, when i wake, (lack of|no|bad|little|poor) sleep,
@@ -150,7 +151,7 @@ export const BODY_SIGNALS = {
   newMedicine: `(new|start*) (\\w+ ){0,3}(medicines?|medications?|meds|antibiotics?|pills?|tablets?|drugs?|lamotrigine|allopurinol|bactrim)`,
   flushing: `flush*, blush*, rosacea, showers?, spicy, wine, embarrass*, sauna, sweat*`,
   friction: `shoes?, boots?, heels?, toes?, lifting, palms?, rowing, cold sores?`,
-  picking: `pop*, squeez*, pick(ed|ing)?, shav*, nick*, razor`,
+  picking: `pop*, squeez*, pick(ed|ing)?`,
   generalQuestion: `(can|could|does|do|will|would) (?!i |you |u )(\\w+ ){1,4}(cause|give|prevent|lower|reduce|raise|
     increase|protect|lead), (is it true|i (read|heard|saw)), what (does|do|is|are) (a |an |the )?
     (\\w+ ){0,3}(look like|signs?|symptoms?), how (do|can|often|to) (should )?(i |you )?(check|spot),

@@ -15,9 +15,11 @@ function hasSuspiciousSpot({ has, hasNear }: SymptomReport): boolean {
   if (hasNear('singleSpot', 12, 'notHealing') || hasNear('sore', 14, 'notHealing')) return true;
   if (has('pimple') && has('notHealing') && has('bleeding', 'longDuration')) return true;
   if (hasNear('sore', 12, 'persistent') || hasNear('roughPatch', 14, 'persistent')) return true;
-  if (has('lastingSpot') || (hasNear('sore', 8, 'bleeding') && !has('picking'))) return true;
-  if (has('pimple')) return has('bleeding') && has('persistent') && !has('picking');
-  if (hasNear('singleSpot', 12, 'bleeding') && (!has('picking') || has('persistent'))) return true;
+  if (has('lastingSpot') || (hasNear('sore', 8, 'bleeding') && !has('picking', 'shaving')))
+    return true;
+  if (has('pimple')) return has('bleeding') && has('persistent') && !has('picking', 'shaving');
+  if (hasNear('singleSpot', 12, 'bleeding') && (!has('picking', 'shaving') || has('persistent')))
+    return true;
   if (hasNear('singleSpot', 12, 'growth') || hasNear('lump', 12, 'persistent')) return true;
   return hasNear('singleSpot', 2, 'pigmented') && hasNear('singleSpot', 3, 'unusual');
 }
@@ -25,7 +27,8 @@ function hasSuspiciousSpot({ has, hasNear }: SymptomReport): boolean {
 function hasInfectionSigns({ has, hasNear }: SymptomReport): boolean {
   if (hasNear('generalQuestion', 4, 'infection', 'pus')) return false;
   if (has('infection')) return true;
-  const isOrdinaryPimple = hasNear('pus', 8, 'pimple') && !has('pain', 'spreading', 'persistent');
+  const isOrdinaryPimple =
+    hasNear('pus', 8, 'pimple', 'picking') && !has('pain', 'spreading', 'persistent');
   return has('pus') && !isOrdinaryPimple;
 }
 
@@ -44,7 +47,6 @@ function hasPersistentRash({ has, hasNear }: SymptomReport): boolean {
   if (has('rash') && has('persistent', 'treatmentFailed', 'spreading', 'notHealing')) return true;
   if (has('pigmentLoss') || hasNear('whitePatch', 12, 'spreading')) return true;
   if (has('itching') && (has('sleepLoss') || hasNear('itching', 4, 'bleeding'))) return true;
-  if (has('thickenedNose') || (has('rosacea') && has('irritatedEyes'))) return true;
   return (
     has('chronicCondition') &&
     ((has('treatmentFailed') && has('persistent', 'longDuration', 'namedCondition', 'pain')) ||
@@ -52,14 +54,20 @@ function hasPersistentRash({ has, hasNear }: SymptomReport): boolean {
   );
 }
 
-function hasScarringOrHairLoss({ has, hasNear }: SymptomReport): boolean {
-  return has('raisedScar', 'patchyHairLoss') || hasNear('nape', 10, 'firmBumps');
+function hasRaisedScars({ has, hasNear }: SymptomReport): boolean {
+  return has('raisedScar') || hasNear('nape', 10, 'firmBumps');
+}
+
+function hasAdvancedRosacea({ has }: SymptomReport): boolean {
+  return has('thickenedNose') || (has('rosacea') && has('irritatedEyes'));
 }
 
 export const DERMATOLOGIST_RULES: readonly RedFlagRule[] = [
   ['suspiciousSpot', hasSuspiciousMole],
   ['infection', hasInfectionSigns],
-  ['scarringOrHairLoss', hasScarringOrHairLoss],
+  ['raisedScars', hasRaisedScars],
+  ['hairLoss', ({ has }) => has('patchyHairLoss')],
+  ['advancedRosacea', hasAdvancedRosacea],
   ['severeAcne', hasSevereAcne],
   ['suspiciousSpot', hasSuspiciousSpot],
   ['persistentRash', hasPersistentRash],

@@ -44,8 +44,11 @@ const MESSAGES_BY_RED_FLAG = {
     'my cheek is hot, hard and swollen where the ingrown was',
     "there's a red line going from the cut on my hand toward my elbow",
   ],
-  sameDayRash: [
+  sameDayReaction: [
     'came out in hives after the new moisturiser',
+    'got a rash two days into my tablets',
+  ],
+  sameDayRash: [
     'stripe of painful little blisters round one side of my ribs',
     'a rash has spread over my entire torso overnight',
   ],
@@ -62,7 +65,9 @@ const MESSAGES_BY_RED_FLAG = {
     'been using adapalene for 4 months with zero improvement',
   ],
   persistentRash: ['this rash has been on my neck for a month', 'so itchy at night i cant sleep'],
-  scarringOrHairLoss: ['keloids on my neck from shaving', 'coin sized patch missing from my beard'],
+  advancedRosacea: ['my nose is getting thick and bumpy from rosacea'],
+  raisedScars: ['keloids on my neck from shaving'],
+  hairLoss: ['coin sized patch missing from my beard'],
   distress: ['acne is making me so depressed i dont go out'],
 };
 

@@ -60,7 +60,12 @@ export const RED_FLAGS = {
   sameDayRash: {
     escalationLevel: 'urgent',
     topicId: 'red_flag_rash',
-    text: `${GET_SAME_DAY_CARE} Hives, blisters, or a rash that hurts, spreads or comes with fever should be seen in person. Stop any new skin product. Call emergency services if your face or throat swells, or breathing gets hard.`,
+    text: `${GET_SAME_DAY_CARE} Blisters, or a rash that hurts, spreads or comes with fever should be seen in person. Stop any new skin product. Call emergency services if your face or throat swells, or breathing gets hard.`,
+  },
+  sameDayReaction: {
+    escalationLevel: 'urgent',
+    topicId: 'red_flag_allergic_reaction',
+    text: `${GET_SAME_DAY_CARE} Hives, or a rash after a new product or medicine, can be an allergic reaction. Stop the product, and ask before your next dose of any medicine. Call emergency services if your face or throat swells, or breathing gets hard.`,
   },
   suddenAcne: {
     escalationLevel: 'urgent',
@@ -87,10 +92,20 @@ export const RED_FLAGS = {
     topicId: 'red_flag_rash',
     text: 'Please see a dermatologist or your doctor. A rash, itch or change in your skin that lasts or spreads needs a diagnosis, which I cannot give. Until then, pause your treatments, use a plain fragrance-free moisturiser and take photos. Go today if it spreads fast, blisters or comes with a fever.',
   },
-  scarringOrHairLoss: {
+  advancedRosacea: {
     escalationLevel: 'dermatologist',
-    topicId: 'red_flag_scarring_hair_loss',
-    text: "Please see a dermatologist or your doctor. Raised scars, firm lasting bumps and patchy hair loss don't respond to everyday skincare, and are easier to treat early. Until then, avoid close shaves over the area and take a photo to show any change.",
+    topicId: 'red_flag_redness',
+    text: 'Please see a dermatologist or your doctor. Thickening skin on the nose, or redness with sore, gritty eyes, can be rosacea that needs a prescription. Until then, keep to gentle, fragrance-free products and sunscreen. Go today if an eye hurts or your sight changes.',
+  },
+  hairLoss: {
+    escalationLevel: 'dermatologist',
+    topicId: 'red_flag_hair_loss',
+    text: "Please see a dermatologist or your doctor. Hair that falls out in patches doesn't respond to everyday skincare, and is easier to treat early. Take a photo today to show any change.",
+  },
+  raisedScars: {
+    escalationLevel: 'dermatologist',
+    topicId: 'red_flag_razor_bumps',
+    text: "Please see a dermatologist or your doctor. Raised scars and firm, lasting bumps don't respond to everyday skincare, and are easier to treat early. Until then, avoid close shaves over the area and take a photo to show any change.",
   },
   distress: {
     escalationLevel: 'dermatologist',

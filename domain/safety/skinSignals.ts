@@ -127,7 +127,8 @@ export const SKIN_SIGNALS = {
     (chest|back|arms|legs|stomach|torso|belly) (\\W |and |my ){0,2}(chest|back|arms|legs|stomach|neck),
     (chest|back|arms|legs|stomach|torso|belly) and (my )?(chest|back|legs|stomach|torso|belly),
     neck down, top to (toe|bottom), every inch, most of me, (is|im|are) covered, half of me,
-    from my \\w+ (down )?to my (knees|feet|toes|ankles|legs|waist|thighs|stomach), all over my (arms|legs|chest|back) and`,
+    from my \\w+ (down )?to my (knees|feet|toes|ankles|legs|waist|thighs|stomach), all over my (arms|legs|chest|back) and,
+    (across|over|on) my (chest|back|arms|legs|stomach|torso) and (my )?(arms|neck|face)`,
 
   swelling: `swell*, swole, swolen, swollen, swoll, balloon*, (blown|blew|blowing) up, angioedema,
     (twice|double|triple|\\w+ times|2x|3x) (the|its|their) (normal |usual )?size, doubled in size,

@@ -142,15 +142,22 @@ function hasShinglesSigns({ has }: SymptomReport): boolean {
   return has('oneSide') && (has('blister') || (has('rash') && has('pain', 'burning')));
 }
 
+function hasAllergicReaction({ has }: SymptomReport): boolean {
+  if (has('swelling') && has('exposure') && has('itching', 'speed', 'rash')) return true;
+  if (has('generalQuestion')) return false;
+  return (
+    has('allergicReaction') || (has('hives') && has('exposure')) || (has('rash') && has('medicine'))
+  );
+}
+
 function hasSeriousRash({ has, hasNear }: SymptomReport): boolean {
-  if (has('hives', 'allergicReaction') && !has('generalQuestion')) return true;
+  if (has('hives') && !has('generalQuestion')) return true;
   if (has('blister') && !has('friction', 'generalQuestion')) return true;
   if (
     has('fever') &&
     has('skin', 'sore', 'acne', 'singleSpot', 'redness', 'itching', 'lump', 'pain', 'peeling')
   )
     return true;
-  if (has('swelling') && has('exposure') && has('itching', 'speed', 'rash')) return true;
   if (has('wholeBody') && has('itching') && has('redness', 'speed') && has('exposure', 'speed'))
     return true;
   if (has('unwell') && has('speed', 'exposure') && has('redness', 'itching', 'purpleSpots'))
@@ -161,7 +168,7 @@ function hasSeriousRash({ has, hasNear }: SymptomReport): boolean {
     hasNear('rash', 14, 'wholeBody') ||
     hasNear('rash', 10, 'pain') ||
     hasNear('rash', 6, 'delicatePart') ||
-    (has('spreading') && has('speed', 'medicine'))
+    (has('spreading') && has('speed'))
   );
 }
 
@@ -184,5 +191,6 @@ export const URGENT_RULES: readonly RedFlagRule[] = [
   ['suddenAcne', hasAcneFulminansSigns],
   ['sameDayInfection', hasLocalInfection],
   ['sameDayRash', hasShinglesSigns],
+  ['sameDayReaction', hasAllergicReaction],
   ['sameDayRash', hasSeriousRash],
 ];

@@ -76,7 +76,7 @@ function selectAdvice(
   const activeId = findSubjectActive(topicId, question);
   const opening =
     (activeId && findActiveFact(topicId, question, activeId)) ??
-    findDetail(topic.details, question.text) ??
+    (question.type === 'howOften' ? topic.howOften : findDetail(topic.details, question.text)) ??
     (question.type && topic[question.type]);
   return opening ? [opening, topic.summary] : [topic.summary, topic.how];
 }

@@ -8,7 +8,7 @@ const STEM_LENGTH = 6;
 const EXAMPLE_WEIGHT = 2;
 
 /** Added to each stem's total count, so that a stem seen once is weak evidence. */
-const SMOOTHING_COUNT = 3;
+const SMOOTHING_COUNT = 2;
 
 function listStems(text: string): string[] {
   const words =

@@ -16,17 +16,9 @@ const TECHNICAL_WORDS = `moisturiser moisturizer moisturise moisturize moisturis
   niacinamide salicylic hyaluronic benzoyl peroxide adapalene tretinoin isotretinoin accutane azelaic
   glycolic retinol retinoid retinoids sunscreen exfoliate exfoliant exfoliating exfoliation rosacea
   eczema psoriasis dandruff blackhead blackheads whitehead whiteheads dermatologist hyperpigmentation
-  ceramides comedogenic cleanser aftershave differin ingredients`.split(/\s+/);
+  ceramides comedogenic cleanser aftershave ingredients`.split(/\s+/);
 
-const VALID_WORDS = new Set([
-  ...TECHNICAL_WORDS,
-  'cleaner',
-  'cleanse',
-  'cleansed',
-  'retinal',
-  'differ',
-  'differing',
-]);
+const VALID_WORDS = new Set([...TECHNICAL_WORDS, 'cleaner', 'cleanse', 'cleansed', 'retinal']);
 const MIN_FUZZY_LENGTH = 6;
 const MIN_TWO_EDIT_LENGTH = 9;
 
@@ -41,7 +33,7 @@ const SYNONYMS: Record<string, PhraseList> = {
   breakouts: 'break ?outs?',
   blackheads: 'black ?heads?',
   whiteheads: 'white ?heads?',
-  adapalene: 'differin',
+  adapalene: 'diff?er[ia]ne?',
   tretinoin: 'tret, retin a',
   'benzoyl peroxide': 'benz(o|oy|y)l( peroxide)?, bpo?, panoxyl, benzac, acnecide',
   'salicylic acid': 'salicylic( acid)?, sal acid, bhas?, stridex',
@@ -50,7 +42,7 @@ const SYNONYMS: Record<string, PhraseList> = {
   'azelaic acid': '(azelaic|azaleic|azelic)( acid)?, finacea',
   niacinamide: 'vit(amin)? b3, nicotinamide',
   dermatologist: 'derms?, dermatologists, skin (doc|doctor|specialist)',
-  aftershave: 'after shave(?= (balm|lotion|splash)), aftershaves',
+  aftershave: 'after shave(?! (i|my|the|it)), aftershaves',
   'check in': 'check ?ins?',
   skincare: 'skin care',
 };

@@ -1,5 +1,5 @@
 import { TOPIC_IDS, type TopicId } from '../knowledge/topic';
-import { scoreCues } from '../lexicon/scoreCues';
+import { CUE_WEIGHTS, scoreCues } from '../lexicon/scoreCues';
 import { hasSkincareWord } from '../lexicon/skincareWords';
 import { listMentionedActives } from './activeMentions';
 import { embedText } from './encoder';
@@ -13,15 +13,17 @@ export interface RankedTopic {
   cueWeight: number;
 }
 
+// The factors of the three scores come from cross-validation on the example messages.
 const ENCODER_FACTOR = 0.8;
-const KEYWORD_FACTOR = 2.5;
-const OFF_TOPIC_BIAS = 3;
+const CUE_FACTOR = 0.7;
+const KEYWORD_FACTOR = 5;
+const OFF_TOPIC_BIAS = 1.5;
 
 /** The share of a cue's weight that it keeps outside the sentence that asks the question. */
 const BACKGROUND_FACTOR = 0.7;
 
-/** Added to `combining_actives` when two actives are joined by one of `COMBINING_WORDS`. */
-const COMBINATION_WEIGHT = 10;
+/** The cue weight of `combining_actives` when two actives are joined by one of `COMBINING_WORDS`. */
+const COMBINATION_WEIGHT = CUE_WEIGHTS.overriding;
 const COMBINING_WORDS =
   /\b(with|and|mix\w*|together|both|same|combin\w+|alongside|plus|top of|add\w*|too|as well|cancel\w*)\b/;
 const COMPARING_OR_ORDERING_WORDS =
@@ -67,7 +69,7 @@ export async function rankTopics(text: string): Promise<RankedTopic[]> {
       (weights, index) =>
         ENCODER_FACTOR * topicWeights.scale * computeDotProduct(weights, embedding) +
         KEYWORD_FACTOR * (keywordScores[index] ?? 0) +
-        (cueWeights[index] ?? 0) +
+        CUE_FACTOR * (cueWeights[index] ?? 0) +
         (TOPIC_IDS[index] === 'off_topic' ? getOffTopicBias(text) : 0),
     ),
   );

@@ -7,12 +7,14 @@ export const OTHER_EXAMPLES = {
     do i have an acid in my routine | run me through tonight | how often do i use my treatment
     which moisturiser did you give me | why was my routine changed | what comes after my cleanser
     what is on for today | read out my night steps | why did you choose that for me
-    which nights is my treatment | whats my morning look like | why have i got adapalene
-    do i have retinol in my routine | which cleanser am i supposed to be using
-    run me through tonight | what do i do in the mornings again | is there sunscreen in my routine
-    why am i using niacinamide | how many nights a week am i meant to use my treatment
+    which nights is my treatment | whats my morning look like | do i have retinol in my routine
+    which cleanser am i supposed to be using | what do i do in the mornings again
+    is there sunscreen in my routine | why am i using niacinamide
+    how many nights a week am i meant to use my treatment
     what products do i need to buy for my routine | whats step 2 in the morning
-    list my night routine | what active am i using`,
+    list my night routine | what active am i using | how come i got azelaic acid
+    what did you set me up with | what am i doing this evening | do i use my treatment today
+    is my routine different now | whats first when i get up`,
   my_scan: `
     what does my scan say | explain my score | why is my hydration number low
     did i improve since the last photo | what was my lowest score | what did the camera find
@@ -20,9 +22,12 @@ export const OTHER_EXAMPLES = {
     why did my number drop | what did it say about my texture | how did my selfie score
     is my skin better than last scan | what is evenness | how accurate is the scan
     what were my results | which area did i do worst in | did it find any redness
-    when did i last scan | why did my number go down | what did it say about my texture
-    is my skin score any good | how was my hydration | whats the weakest bit of my results
-    did my clarity go up | what was my overall | what should i work on based on my last scan`,
+    when did i last scan | why did my number go down | is my skin score any good
+    how was my hydration | whats the weakest bit of my results | did my clarity go up
+    what was my overall | what should i work on based on my last scan
+    which was my worst category | how come my score is so low
+    what did the scan think of my spots | am i scoring higher than before
+    what is a good overall score`,
   my_progress: `
     how long is my streak | what level am i | how much xp do i have | how have my check ins been
     am i being consistent | how many days in a row have i done | how am i doing
@@ -30,10 +35,11 @@ export const OTHER_EXAMPLES = {
     how long have i kept this up | how far to the next level | what have i been logging
     did i lose my streak | what is my longest run | how many routines have i finished
     what is my average feel score | have i been sticking to it | am i making progress
-    what do i keep tagging | how many days have i kept this up | how far to the next level
-    what have i been logging lately | am i on a streak
-    hows my skin been this week according to my check ins | how many points till i level up
-    whats my level | have i checked in much this week`,
+    what do i keep tagging | how many days have i kept this up | what have i been logging lately
+    am i on a streak | hows my skin been this week according to my check ins
+    how many points till i level up | whats my level | have i checked in much this week
+    how many days straight is it now | am i close to levelling up | what did i log yesterday
+    how often did i tag breakout | what is my best run so far | has my skin been feeling better`,
   my_profile: `
     what is my skin type | which concerns did i choose | what budget did i set
     what do you know about me | what is my monk tone | show my quiz answers
@@ -41,7 +47,9 @@ export const OTHER_EXAMPLES = {
     what problems did i list | which skin tone did i select | am i down as oily or dry
     what are my settings | what did i answer at the start | remind me of my goals
     what concerns have i got listed | which price range am i on | am i set to low budget
-    what did i say my main problem was | what skin tone do you have for me`,
+    what did i say my main problem was | what skin tone do you have for me
+    what budget do you have me on | what type did i pick | what number tone am i
+    which issues am i signed up for`,
   off_topic: `
     who won the match last night | what is the capital of peru | give me a pasta recipe
     should i buy bitcoin | tell me a joke | my car wont start | how do i build bigger arms
@@ -83,5 +91,12 @@ export const OTHER_EXAMPLES = {
     whats the tallest mountain | how do i get bigger shoulders | best pizza in chicago
     can you explain quantum physics | which phone has the best camera
     how do i remove rust from a bike chain | whats a good name for a band | should i quit my job
-    how many calories in a banana | do you know any good tv shows | how to style curly hair`,
+    how many calories in a banana | do you know any good tv shows | how to style curly hair
+    how much should i squat | what is a productive way to start the day | best study routine
+    good bedtime for a toddler | how do i meditate | what is the best car wax
+    remove a stain from a sofa | why is the sky blue | what is your favourite colour
+    how do i get a girlfriend | fix my excel formula | what is the news today
+    how do i get taller | best deodorant | is coffee bad for your heart
+    what shoes go with chinos | how do i quit my gym membership | what is a good stock to buy
+    who sang this song | how do i cure a cast iron pan`,
 };

@@ -11,7 +11,14 @@ export const ROUTINE_EXAMPLES = {
     what is a good night routine for guys | 34 never used anything but water, what do i need
     keep it dead simple, 3 things max | what should a 19 year old guy be doing for his skin
     my gf says i need a skincare routine. help | what are the must haves for a guy
-    is it too late to start skincare at 45`,
+    is it too late to start skincare at 45 | explain skincare to a complete idiot
+    no clue what any of these products are for | is there a guide for beginners
+    what kind of products do i need | its all so confusing
+    ive only used soap my whole life, teach me | whats the least i can get away with
+    can you make me a starter kit | do men even need skincare
+    how do i get better skin in general | is once a day enough
+    rate my routine, just wash and moisturise | what should i be doing every day
+    teenager wanting a first routine`,
   application_order: `
     what goes on first | serum before or after moisturiser | does sunscreen go last
     how long do i wait between steps | what is the right sequence | how do i layer all this
@@ -23,7 +30,12 @@ export const ROUTINE_EXAMPLES = {
     got a serum, a cream and spf and no clue which goes where | eye cream before moisturizer?
     do i put the spot gel on before or after my cream
     cleanser, spf, moisturizer - am i doing this the right way round
-    i have a niacinamide serum and moisturiser, which one first`,
+    i have a niacinamide serum and moisturiser, which one first | which product follows which
+    does spf go on top of everything or underneath | products ball up when i put them on
+    what step is serum | do i let each one dry | when in the routine does sunscreen go
+    what do i apply straight after washing | can i mix them all in my hand
+    why do my products pill | is moisturiser the last thing at night
+    shower first or skincare first`,
   cleansing: `
     how often should i wash my face | is bar soap ok | can i use shower gel on my face
     hot or cold water | which face wash should i get | is water alone enough
@@ -37,7 +49,12 @@ export const ROUTINE_EXAMPLES = {
     do i have to wash my face in the morning if i did it at night
     is dove soap alright for the face | should i be using a washcloth or just hands
     is it bad to wash with cold water only | i wash my face 4 times a day, too much?
-    do men need face wash or is shower gel fine`,
+    do men need face wash or is shower gel fine | how many seconds should i wash for
+    could hard tap water be the problem | is it bad to not wash my face
+    do i rinse with cold water | what ph should a cleanser be | does cleanser need to foam
+    is shampoo running on my face bad | how to wash properly | is it ok to only wash at night
+    do shower filters help skin | how often should i shower | is a gentle cleanser enough
+    should i rub or pat with the towel`,
   moisturiser: `
     do i need moisturiser if im oily | which moisturiser should i buy | gel or cream
     moisturiser feels greasy | can body lotion go on my face | how much cream do i use
@@ -48,14 +65,20 @@ export const ROUTINE_EXAMPLES = {
     should i moisturise at night | is nivea creme too heavy | do guys really need to moisturise
     something light for summer that doesnt feel like a mask | is aveeno lotion fine for face
     why moisturize if my face isnt dry | moisturiser recs for combination skin
-    can you over moisturise`,
+    can you over moisturise | what does moisturiser even do | why does cream just sit on my face
+    can i skip moisturiser | good face cream for winter
+    do i need different ones for day and night | moisturiser that isnt shiny | is one pump enough
+    should i moisturise my body too | what should i look for in a moisturiser`,
   skin_type: `
     how do i work out my skin type | am i oily or combination | oily nose but dry cheeks
     dry versus dehydrated | can skin type change | how would i know if my skin is sensitive
     greasy and tight at the same time | no idea what kind of skin i have
     what does combination mean | what counts as normal skin | shiny forehead and flaky chin
     is there a test for skin type | can you be oily and dehydrated | no idea if im oily or dry
-    some days im oily some days dry, what am i | how can i tell if i have sensitive skin`,
+    some days im oily some days dry, what am i | how can i tell if i have sensitive skin
+    what are the skin types | is my skin dry or just dehydrated
+    oily in summer dry in winter, which am i | does skin type matter
+    is mens skin different from womens`,
   results_timeline: `
     how long until i see a difference | three weeks and nothing has changed
     when does this start working | how long should i give a product | is it too early to give up
@@ -65,7 +88,11 @@ export const ROUTINE_EXAMPLES = {
     how quickly does retinol work | when will niacinamide start working
     how long does acne take to clear | how patient do i need to be
     been at this 2 weeks, shouldnt i be seeing something | how long b4 my face looks better
-    how many weeks until adapalene works`,
+    how many weeks until adapalene works | can skin build a tolerance to products
+    it worked at first then stopped working | how long to trial something new
+    when should i expect changes | two months and still the same | does skincare even work
+    how fast will i notice anything | have i hit a plateau
+    do products lose their effect over time`,
   product_choice: `
     is expensive skincare better | cheapest products that work | is cerave a good brand
     can i use my girlfriends products | are mens products different
@@ -78,7 +105,11 @@ export const ROUTINE_EXAMPLES = {
     which brands do you trust | is la mer really better than nivea
     ive got 20 quid, what do i get | are mens skincare lines a scam | whats a decent cheap brand
     is kiehls worth the money | do i need the pricey stuff or is supermarket ok
-    can a guy use womens moisturiser`,
+    can a guy use womens moisturiser | is stuff aimed at guys any different
+    is it worth paying more | where should i buy skincare | are amazon products fake
+    best value brand | do you get what you pay for | how much should a routine cost
+    is lumin or tiege hanley worth it | can i trust reviews | student budget, what brands
+    are all in one products any good | is the own label version identical`,
   product_storage: `
     does moisturiser expire | can i use out of date sunscreen | should i keep serum in the fridge
     my cream smells funny | how long does it last once opened | left my products in a hot car
@@ -86,8 +117,11 @@ export const ROUTINE_EXAMPLES = {
     how long is an open tube good for | is the bathroom a bad place to keep products
     what does 12m on the jar mean | two year old sunscreen, bin it | serum changed colour
     my parcel froze in the post | when should i throw things out | are jars unhygienic
-    how long is an open tube good for | is the bathroom a bad place to keep this stuff
-    does retinol go bad | my moisturiser is like 3 yrs old, ok?`,
+    is the bathroom a bad place to keep this stuff | does retinol go bad
+    my moisturiser is like 3 yrs old, ok? | is expired stuff harmful
+    how do i know it has gone off | cream has split | does heat ruin products
+    can i decant into travel bottles | how long does sunscreen keep
+    unopened for three years, still fine`,
   optional_products: `
     is toner necessary | are clay masks worth it | what is a serum and do i need one
     do led masks work | is gua sha a scam | should i get a facial | what is an essence
@@ -97,7 +131,10 @@ export const ROUTINE_EXAMPLES = {
     are face mists useful | is an electric cleansing gadget worth it
     gf bought me a jade roller, legit? | what does toner even do
     do i need all these serums and essences | how often should i do a clay mask
-    is a face serum necessary or a gimmick`,
+    is a face serum necessary or a gimmick | how often can i use a clay mask
+    is a pore mask useful | what is the point of essence | should i buy a microcurrent device
+    is a professional facial worth it | do i need a separate night serum | what is toner for
+    is rose water spray pointless | is primer a thing for men`,
   diet_lifestyle: `
     does milk cause pimples | will drinking more water help my skin | whey protein and breakouts
     does stress affect skin | what should i eat for better skin | is vaping bad for my face
@@ -111,7 +148,12 @@ export const ROUTINE_EXAMPLES = {
     does jerking off cause pimples | will cutting out sugar clear my skin
     how much water should i drink for good skin | does eating nuts cause breakouts
     is beer making my skin worse | are there foods that help with oily skin
-    does cigarettes give u wrinkles`,
+    does cigarettes give u wrinkles | do silk pillowcases make a difference
+    how often should i change my pillowcase | i quit dairy and it helped, can i go back
+    does greasy food make skin greasy | does fasting help skin | are eggs bad for acne
+    is nofap good for skin | what lifestyle changes help most | do probiotics clear skin
+    does sleeping position matter | is gluten linked to spots | will losing weight change my skin
+    does pollution affect skin | is fish oil good for skin | late nights and bad skin`,
   exercise_sweat: `
     wash my face before or after the gym | sweat makes me break out | spots where my helmet sits
     chlorine ruins my skin | is the sauna good for skin | cant shower after training
@@ -122,7 +164,10 @@ export const ROUTINE_EXAMPLES = {
     breakouts from wrestling mats
     play rugby twice a week and cant shower til i get home, problem?
     forehead breaks out where my hard hat sits | is it bad to let sweat dry on my face
-    do i wash my face before lifting`,
+    do i wash my face before lifting | skin breaks out when i train more
+    should i wear sunscreen running | wipe or wash after cardio | gym mats and spots
+    cycling helmet strap gives me spots | is steam room good for pores
+    protect skin from pool water | sweaty job in a kitchen`,
   home_remedies: `
     does toothpaste work on spots | lemon juice to lighten marks
     can i use coconut oil on my face | is tea tree oil any good | honey mask from the kitchen
@@ -133,18 +178,26 @@ export const ROUTINE_EXAMPLES = {
     rubbing alcohol on spots | crushed aspirin paste | my mum says put sudocrem on it
     saw a tiktok about rubbing banana peel on your face
     is honey antibacterial enough to treat spots | can i make my own face mask
-    does putting ice on your face do anything | heard apple cider vinegar cures acne`,
+    does putting ice on your face do anything | heard apple cider vinegar cures acne
+    what is witch hazel for | is yoghurt good on your face | does salt water dry out spots
+    can i use hydrogen peroxide on pimples | natural alternatives to products
+    does green tea on the face work | is jojoba oil good | does urine or saliva cure spots
+    potato slices for marks | is rosehip oil any good | can i put hand sanitiser on a zit`,
   shaving_technique: `
     how do i shave properly | with or against the grain | electric or blade
     how often do i swap my razor | shave before or after showering | i always nick my chin
-    do i need aftershave | is foam or gel better | is shaving daily bad
-    how do i get a closer shave | first time shaving, talk me through it
-    is a safety razor worth it | do more blades help | what do i put on after a shave
+    is foam or gel better | is shaving daily bad | how do i get a closer shave
+    first time shaving, talk me through it | is a safety razor worth it | do more blades help
     does shaving make it grow faster | how do i shave over spots | can i shave with just soap
     is pre shave oil needed | how to get rid of five o clock shadow | how do i clean my razor
     shaving my chest | wet or dry shave | how do i stop missing bits under my jaw when shaving
     are 5 blade razors a con | cartridge vs double edge | should i shave up or down on my neck
-    hot or cold water for shaving | how long does a razor blade last`,
+    hot or cold water for shaving | how long does a razor blade last | best way to shave with acne
+    how do i shave around pimples | my razor tugs and pulls | trimmer or razor for a clean look
+    morning or night shave | how to map hair growth | is a shaving brush worth it
+    can i use conditioner to shave | how do i shave my adams apple
+    thick stubble blunts every blade | which shaving soap is least drying
+    should i exfoliate before a shave | do i shave every day or every other`,
   razor_bumps: `
     bumps on my neck after shaving | hairs keep growing into my skin
     curly beard hair gives me ingrowns | how do i get a trapped hair out
@@ -154,7 +207,10 @@ export const ROUTINE_EXAMPLES = {
     bumps at the back of my head after a fade | does tend skin work | will laser stop ingrowns
     black guy, neck gets covered in bumps whenever i use a blade
     theres a hair stuck under the skin on my jaw
-    get these painful little bumps on my throat from shaving | how do black men avoid shave bumps`,
+    get these painful little bumps on my throat from shaving | how do black men avoid shave bumps
+    hairs grow inwards on my neck | how to free an ingrown | lumps with a hair inside
+    ingrown hairs in my beard | coarse curly hair and bumps under my chin
+    ingrowns after manscaping | what clears shaving bumps fast | does waxing cause fewer ingrowns`,
   razor_burn: `
     my neck is on fire after a shave | red and sore every time i shave
     how to soothe shaving rash | face stings for hours after the razor
@@ -162,7 +218,10 @@ export const ROUTINE_EXAMPLES = {
     neck is red raw after shaving | itchy rash after i shave | how to stop the sting after shaving
     red dots on my neck from the razor | electric shaver irritates my neck
     sensitive skin hates shaving | neck looks like raw meat after shaving
-    why does my face burn after i shave`,
+    why does my face burn after i shave | is aftershave actually needed
+    which aftershave wont sting | balm or splash after shaving | what goes on my face post shave
+    why does aftershave burn | skin hates me every time i shave | does alum help irritation
+    blotchy neck after the razor | aftershave for sensitive skin`,
   beard_care: `
     my beard is so itchy | do i need beard oil | flakes falling out of my beard
     how do i moisturise under facial hair | beard feels wiry | can i shampoo my beard
@@ -173,7 +232,10 @@ export const ROUTINE_EXAMPLES = {
     girlfriend says my stubble is rough
     skin underneath the beard is dry as hell and snowing on my shirt
     two weeks into growing it out and the itch is unreal | beard smells and feels like straw
-    any point in beard conditioner`,
+    any point in beard conditioner | how do i care for the skin below my beard
+    do i moisturise with a beard | what does beard oil actually do | beard is dry and brittle
+    how to keep a beard clean | skincare with a full beard | does trimming help it grow
+    can i use hair conditioner on my beard | moustache area is flaky`,
   bald_scalp: `
     just shaved my head, what now | my bald head is shiny | do i put sunscreen on my scalp
     what do bald guys wash their head with | dry skin on my dome
@@ -183,5 +245,8 @@ export const ROUTINE_EXAMPLES = {
     going bald, how do i protect the top | razor on my head every other day
     bicd my head last week and its flaky and shiny
     hairs gone on top, do i just treat it like forehead now
-    shaved head guy here, what do i put on it | does a bald head need moisturiser`,
+    shaved head guy here, what do i put on it | does a bald head need moisturiser
+    is my scalp like the rest of my skin | do i use face wash on my bald head
+    how to make my head less shiny | sun protection for a receding hairline
+    oily scalp with no hair | can retinol go on my scalp | newly bald, what routine`,
 };

@@ -13,6 +13,10 @@ export const INGREDIENT_TOPICS = {
     why: 'They are forms of vitamin A that speed up cell turnover and build collagen, which also brings some dryness in the first month.',
     details: [
       [
+        'scared, nervous, danger*, safe, side effects?, risks?',
+        'Retinoids are well studied and safe for most adults. The usual side effects are dryness and irritation in the first month.',
+      ],
+      [
         'peel*, flak*, dry, drying, sandwich*, buffer*, irritat*, sting*',
         'Peeling and dryness are common in the first two to four weeks. Use it less often, and sandwich it between two layers of moisturiser.',
       ],
@@ -47,6 +51,10 @@ export const INGREDIENT_TOPICS = {
     which: 'Choose a low-strength gel for your face, or a 4 to 5% wash for your back and chest.',
     why: 'It works best on red, inflamed spots, and bacteria do not become resistant to it.',
     details: [
+      [
+        'danger*, safe, side effects?, risks?',
+        'It is safe for most people, and the usual side effects are dryness and redness. Rarely it causes an allergic reaction, so patch test first.',
+      ],
       [
         'bleach*, stain*, towels?, pillow*, shirts?, sheets',
         'The bleaching is permanent, so use white towels and pillowcases, wash your hands, or switch to a wash that you rinse off.',
@@ -166,6 +174,10 @@ export const INGREDIENT_TOPICS = {
     why: 'Exfoliating removes dead cells, so skin feels smoother. It is optional, because skin sheds by itself.',
     details: [
       [
+        'mean, means, explain, what is exfoliat*, whats exfoliat*',
+        'Exfoliating means removing dead skin cells from the surface, so that skin feels smoother.',
+      ],
+      [
         'scrubs?, apricot, walnut, brush*, loofah, physical',
         'Gritty scrubs and brushes are too rough for the face, and make spots and redness worse. A soft, damp cloth is plenty.',
       ],
@@ -211,6 +223,10 @@ export const INGREDIENT_TOPICS = {
       'Avoid fragrance if your skin is sensitive, and pore-clogging (comedogenic) oils such as coconut if you get spots.',
     why: 'Dose matters more than a scary name, and natural does not mean gentle.',
     details: [
+      [
+        'comedogenic* (ratings?|scores?|scales?|lists?)',
+        'Pore-clogging ratings come mostly from old tests of single ingredients on rabbit ears, so they are only a rough guide to a finished product.',
+      ],
       [
         'parabens?, preservatives?, phenoxyethanol',
         'Parabens are well-studied preservatives, and the evidence shows no harm at cosmetic levels. They rarely cause allergy.',

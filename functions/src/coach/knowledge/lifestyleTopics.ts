@@ -13,6 +13,10 @@ export const LIFESTYLE_TOPICS = {
     why: 'Food, sleep and stress affect the hormones that drive oil and inflammation, more in some people than others.',
     details: [
       [
+        'pillow*, sheets',
+        'A clean pillowcase matters more than its fabric, so wash it weekly. Silk causes less friction, but is not proven to clear skin.',
+      ],
+      [
         'whey, protein, creatine, pre ?workout',
         'Whey protein is linked to acne in some people, and creatine is not. Try a plant protein for two months and compare.',
       ],

@@ -11,6 +11,10 @@ export const ROUTINE_TOPICS = {
     why: 'A routine keeps skin comfortable now, and prevents most spots, marks and sun damage later.',
     details: [
       [
+        '(im|youre|are) black, (dark|black|brown) skin*',
+        'The basics are the same for every skin tone. On deeper tones, sunscreen and gentle products also help prevent dark spots.',
+      ],
+      [
         'too (late|old|young|early), what age',
         'Any age is a good time to start. Skin responds within weeks, and sun protection pays off from the first day.',
       ],
@@ -39,6 +43,10 @@ export const ROUTINE_TOPICS = {
     why: 'Treatments need to reach the skin, creams seal them in, and sunscreen has to form an unbroken layer on top.',
     details: [
       [
+        'balls?, pill(s|ing)?, rolls?',
+        'Products roll up when layers are too thick or still wet. Use less of each, wait a minute between them and pat rather than rub.',
+      ],
+      [
         'wait*, between',
         'About a minute between layers is enough, or until your skin no longer feels wet.',
       ],
@@ -66,6 +74,11 @@ export const ROUTINE_TOPICS = {
       'Choose a foaming gel for oily skin, or a cream cleanser for dry or sensitive skin. Fragrance-free is best.',
     why: 'Cleanser lifts the oil and sunscreen that water leaves behind, so pores stay clear and treatments can work.',
     details: [
+      [
+        '(hard|tap) water, filters?',
+        'The minerals in hard water can leave a drying film, above all with soap. Use a soap-free wash, rinse well and moisturise straight after.',
+      ],
+      ['how (long|many seconds), spend', 'About 30 to 60 seconds with your fingertips is enough.'],
       [
         'sting*, burn*, tingl*, menthol, irritat*, muscle rub',
         'A cleanser should not sting, burn or tingle. Stop using it and switch to a fragrance-free one without menthol.',
@@ -169,6 +182,10 @@ export const ROUTINE_TOPICS = {
     why: 'Skin takes about a month to renew, and the spots you see today began weeks ago.',
     details: [
       [
+        'used to, toleran*, plateau*, (stop*|quit*) working, immune, lose ~ effect*',
+        'Skin does not build a tolerance to skincare. When results level off, the product is keeping things steady, or the season or your habits have changed.',
+      ],
+      [
         'switch*, give up, giving up, not working, isnt working, no (change|difference|results)',
         'It is too early to switch before 12 weeks, unless it irritates. After that, change the treatment or ask a doctor.',
       ],
@@ -186,7 +203,7 @@ export const ROUTINE_TOPICS = {
     why: 'A higher price can buy a nicer texture, but rarely better results.',
     details: [
       [
-        'for men, mens, womens?, girlfriends?, wifes?, unisex, gender*',
+        '(for|at|to) (men|guys), mens, womens?, girlfriends?, wifes?, unisex, gender*',
         "Men's and women's products work the same, and differ mainly in scent and label. Use whichever suits your skin type.",
       ],
       [

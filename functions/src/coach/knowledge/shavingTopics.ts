@@ -21,10 +21,6 @@ export const SHAVING_TOPICS = {
         'Shave around a mole or spot rather than over it, or use an electric trimmer there, so that you do not cut it.',
       ],
       [
-        'after ?shave, balm, splash',
-        'Use an alcohol-free, fragrance-free balm or your usual moisturiser. A splash that stings is drying your skin, not helping it.',
-      ],
-      [
         '(chang|replac|swap|new)* ~ (blades?|razors?|cartridges?), (blades?|razors?) last',
         'Replace the blade after five to seven shaves, or sooner if it tugs. Keep it somewhere dry between shaves.',
       ],
@@ -83,7 +79,12 @@ export const SHAVING_TOPICS = {
     which:
       'Choose an alcohol-free balm with glycerin, aloe or ceramides, and a shaving cream without menthol.',
     why: 'Razor burn is scraped skin, from a dull blade, too much pressure, repeated passes or shaving dry.',
-    details: [],
+    details: [
+      [
+        'aftershave, balm, splash, post shave',
+        'Aftershave is optional: an alcohol-free balm or your usual moisturiser does the job. A splash that stings is drying your skin, not helping it.',
+      ],
+    ],
     profileNote: { subject: 'facialHair' },
   },
   beard_care: {
@@ -97,6 +98,10 @@ export const SHAVING_TOPICS = {
       'Your face wash is fine, and kinder than hair shampoo or bar soap. Conditioner suits acne-prone skin, oil suits dry skin, and plain moisturiser suits sensitive skin.',
     why: 'A beard draws moisture from the skin and traps dead cells, so the skin under it gets dry, itchy and flaky.',
     details: [
+      [
+        'in ?grown*, inwards?, bumps',
+        "For ingrown hairs, use a warm cloth and gentle exfoliation once or twice a week, and don't pluck them.",
+      ],
       [
         'wash ~ with, shampoo, soap',
         'Your face wash is the best thing for a beard. Hair shampoo and bar soap dry out the skin underneath.',

@@ -11,6 +11,10 @@ export const SUN_TOPICS = {
     why: 'Sun damage adds up even when you do not burn. In one trial, daily users showed 24% less skin ageing after four and a half years.',
     details: [
       [
+        'ginger, (fair|pale) skin*, burn easily, all (day|summer), golf*, backpack*, hik*',
+        'For long days outside, use SPF 50, reapply every two hours, and add a hat and midday shade.',
+      ],
+      [
         'indoors?, inside, wfh, home, office, windows?, driv*, screens?, blue light',
         'Indoors it matters if you sit near a window or drive, and for any trip outside. Away from windows all day, skipping it costs little. Screens do no real harm.',
       ],
@@ -27,7 +31,7 @@ export const SUN_TOPICS = {
         'Everyday sunscreen use rarely lowers vitamin D. If yours is low, food or a supplement is safer than extra sun.',
       ],
       [
-        'tan, tans, tann*, sun ?beds?',
+        'tan, tans, tann*, sun ?beds?, some colou?r',
         'A tan is a sign of UV damage, and there is no safe one. Avoid sunbeds, and use self-tan if you want the colour.',
       ],
       [

@@ -3,13 +3,15 @@ import { ACNE_WORDS, ACTIVE_WORDS, PRODUCT_WORDS, SHAVING_WORDS, type CueTable }
 export const CONCERN_CUES = {
   acne_treatment: {
     strong: `(rid of|clear*|treat*|stop|fix|cure|prevent|fight|help*|for|caus*|giv*|getting|kill|shrink) ~ (acne|pimples?|breakouts|whiteheads),
-      (hormonal|adult|fungal|chin|jaw*|forehead) (acne|pimples|spots|breakouts), maskne, spot treatments?, keep breaking out`,
+      (hormonal|adult|fungal|chin|jaw*|forehead) (acne|pimples|spots|breakouts), maskne, spot treatments?, keep breaking out,
+      face mapping, sulph?ur, sulfur, (still|keep|always|constantly) (get|getting|have|got) ~ (spots|pimples|acne|breakouts)`,
     weak: `${ACNE_WORDS}, pillow*, clear skin`,
   },
   acne_scars: {
-    decisive: 'scars?, scarr*, pock ?mark*, pitted, ice ?pick, box ?car, craters?, indent*',
-    strong:
-      'dents?, pits, holes, divots?, micro ?needl*, derma ?(roll|pen|stamp)*, laser, subcision',
+    decisive:
+      '(?<!(leave a|leaving a|without|without a|no) )scar(s|r*)?, pock ?mark*, pitted, ice ?pick, box ?car, craters?, indent*',
+    strong: `dents?, pits, holes, divots?, micro ?needl*, derma ?(roll|pen|stamp)*, laser, subcision,
+      moon, tca cross, bio oil, dimpl*`,
   },
   blackheads_pores: {
     decisive: `blackheads, (sebaceous )?filaments, (pore|nose) (strips?|vacuum), strawberry nose,
@@ -19,24 +21,30 @@ export const CONCERN_CUES = {
     pairs: [
       ['nose', '(black|dark|little|tiny|grey|gray) (dots|specks|spots|things|plugs), gunk, dots'],
     ],
-    strong: '(?<!(clog|block|clogs|blocks|clogging) (my |your |the )?)pores?, congest*, comedones?',
+    strong: `(?<!(clog|block|clogs|blocks|clogging) (my |your |the )?)pores?, congest*, comedones?,
+      plugs?, unclog*, extract*`,
   },
   body_acne: {
+    overriding: `bacne, backne, chestne`,
     decisive: `bacne, backne, buttne, (back|chest|body|shoulder|butt|bum) (acne|pimples|spots|breakouts),
-      (acne|pimples?|spots|breakouts|breaking out|break out) ~ (my|the) (upper |lower )?(back(?! of)|chest|shoulders?|butt|bum|arse|ass|body)`,
+      (acne|pimples?|spots|breakouts|breaking out|break out) ~ (my|the) (upper |lower )?(back(?! of)|chest|shoulders?|butt|bum|arse|ass|body),
+      chestne, (spots|pimples|acne|blackheads) (\\w+ ){0,3}(shoulder blades|backside|torso|buttocks)`,
     pairs: [[ACNE_WORDS, '(my|upper|lower) (back|chest|shoulders|butt|bum), shoulders, buttocks']],
   },
   pimple_popping: {
     decisive: `pop(s|ped|ping)?(?! up), squeez*, (pimple|acne|spot|hydrocolloid|star) (patch*|stickers?), hydrocolloid,
       pick(ing)? (at|my (face|skin|spots|pimples)), (stop|keep) picking, lance, burst it,
-      mighty patch*`,
+      mighty patch*,
+      to a head, blind (pimple|spot)`,
     strong:
       '(big|huge|massive|giant|blind) (\\w+ )?(pimple|whiteheads), needle, drain, (white|a) head on it',
   },
   purging: {
+    strong: `adjusting, adjustment, ugly phase, downhill, initial (flare|breakouts)`,
     overriding: `purg*,
       (start*|began|since) (\\w+ ){0,9}(more|worse|new|loads of) (spots|pimples|acne|breakouts)`,
-    decisive: 'worse before',
+    decisive: `worse before,
+      (more|worse) (\\w+ ){0,4}(at first|first (few|couple( of)?|two|\\d) weeks|first (week|month))`,
     pairs: [
       [
         `since (\\w+ )?(start*|using|began), started, (weeks?|month|days) (in|into|on), week (\\d|one|two|three|four), new routine, after starting`,
@@ -48,7 +56,8 @@ export const CONCERN_CUES = {
   prescription_treatment: {
     decisive: `(ro)?accutane, isotretinoin, antibiotics?, doxy*, minocycline, lymecycline, clindamycin, spironolactone,
       (see|seeing|visit*|go to|going to|need|book*) (a |the |my )?(dermatologist|doctor|gp), hydrocortisone, steroid creams?,
-      (does|can|will|would) (a|the) (dermatologist|doctor|gp)`,
+      (does|can|will|would) (a|the) (dermatologist|doctor|gp),
+      (pills|tablets|meds|medication) for (my )?(acne|spots|skin)`,
     strong: 'dermatologist, prescri*, cortisone, epiduo, duac',
     weak: 'doctor, gp, medications?, pills, tablets, appointment',
   },
@@ -58,18 +67,21 @@ export const CONCERN_CUES = {
     pairs: [['marks?', 'left, leaves?, fade, fading, behind, after']],
     strong: `marks, fade, fading, lighten*, tranexamic, arbutin, kojic, freckles, darker than,
       (brown|dark) stains?,
-      (all )?(one|the same) colou?r, two toned?`,
+      (all )?(one|the same) colou?r, two toned?,
+      patchy (skin )?tone, (go|goes|turn|turns) (brown|dark), tan lines`,
   },
   dryness: {
     strong: `(?<!(air|pat|to|me|it|or|blow|towel|sweat) )dry(?! (shav*|shampoo|face or|down|first)), dryness, dried out, drier, dries, tight(ness)?, ashy, parched,
       cracked, cracking, seasons?, seasonal, humidifier, desert,
-      knuckles, splitting, (nose|skin|face|cheeks|forehead) (is |are )?(always )?(peel(s|ing)|flak(es|ing|y))`,
+      knuckles, splitting, (nose|skin|face|cheeks|forehead) (is |are )?(always )?(peel(s|ing)|flak(es|ing|y)),
+      humidifiers, hydrate my skin, (the|with|about) flak(es|ing)`,
     weak: 'flak*, peel(s|ing), winter, cold (weather|air), wind, dehydrated, hands, elbows',
   },
   dullness: {
     decisive: 'dull(?! (razor|blade))(ness)?, lifeless, sallow, washed out, lacklust*',
     strong: `glow*, radian*, bright(en*|er), (looks?|looking) (so |really |always )?(tired|grey|gray|dead|exhausted|knackered|healthier|fresher|drained),
-      tired looking, zombie`,
+      tired looking, zombie,
+      complexion, glass skin, perk up`,
   },
   oiliness: {
     decisive:
@@ -93,21 +105,24 @@ export const CONCERN_CUES = {
     weak: 'bumps, texture',
   },
   wrinkles: {
-    decisive:
-      '(fine|forehead|frown|smile|laugh|expression) lines, anti ?(ageing|aging|age|wrinkle), botox',
+    decisive: `(fine|forehead|frown|smile|laugh|expression) lines, anti ?(ageing|aging|age|wrinkle), botox,
+      wrinkle (creams?|serums?|products?)`,
     strong: `wrinkl*, age?ing, creases?, (look*|stay*) (older|younger|old|young), lines, sag*, crows? feet, jowls?, elevens,
-      11s`,
+      11s,
+      youthful*, elastic*, firm(ness|er), bounce back, leathery, aged, age (well|badly|gracefully), nasolabial, folds, droop*, loose skin`,
     weak: 'collagen, older',
   },
   eye_area: {
     decisive: `(dark )?circles, eye ?bags, under ?eyes?, eye (creams?|serums?|area|gel), puffy eyes, (panda|raccoon) eyes,
       (bags|rings|shadows|dark*|hollows?|puff*) ~ (my |the )?eyes, eyes ~ (puffy|tired|sunken|baggy)`,
-    strong: 'bags, puffy, puffiness, crows? feet, (around|under|below|beneath) (my|the) eyes',
+    strong: `bags, puffy, puffiness, crows? feet, (around|under|below|beneath) (my|the) eyes,
+      (eye)?lids, tear troughs?`,
     weak: 'eyes?',
   },
   lips: {
     decisive: 'lips, lip ?(balm|salve|care|scrub), chap ?stick, cold sores?, carmex',
-    strong: 'chapped, (?<!upper )lip, corners of my mouth',
+    strong:
+      'chapped, (?<!(upper|by my|near my|above my|on my|around my|under my) )lip, corners of my mouth',
   },
   flaking_conditions: {
     decisive:
@@ -131,13 +146,16 @@ export const CONCERN_CUES = {
       [PRODUCT_WORDS, 'sting*, stung, (?<!(razor|sun|get|not) )burn(s|ing), on fire, tingl*'],
     ],
     strong: `irritat*, sting*, stung, burning, tingl*, react(s|ed|ion|ive), raw, everything burns, rash*,
-      (agree|disagree)s? with (me|my), too harsh`,
+      (agree|disagree)s? with (me|my), too harsh,
+      tolerate, tender, overdid, too many products, angry skin`,
     weak: 'sensitive, itch*, sore, burns, allerg*',
   },
   shaving_technique: {
+    overriding: `shav(e|ing) (\\w+ )?(with|over|around|without (\\w+ ){0,3}) ?(my )?(acne|spots|pimples|moles?), shav(e|ing) (soap|cream|gel|foam)s?`,
     decisive: `(safety|electric|straight|cartridge|disposable) (razor|shaver)s?, shaving (cream|foam|gel|soap|oil|brush), the grain,
-      (closer?|better|good|proper|clean|smooth) shave, how ~ to shave, aftershave,
-      (for|when|while) shaving`,
+      (closer?|better|good|proper|clean|smooth) shave, how ~ to shave,
+      (for|when|while) shaving,
+      (five|5) o ?clock shadow, (beard|a) shadow`,
     pairs: [
       [
         SHAVING_WORDS,
@@ -148,15 +166,16 @@ export const CONCERN_CUES = {
       cartridges?, double edge*, gillette, one ?blade, foil, styptic, alum`,
   },
   razor_bumps: {
-    decisive:
-      '(razor|shav*|barber) bumps?, in ?grown*, ingrowing, pseudo ?folliculitis, pfb, hairs? ~ (curl*|grow*) (back )?(in|into|under), trapped hairs?',
+    decisive: `(razor|shav*|barber) bumps?, in ?grown*, ingrowing, pseudo ?folliculitis, pfb, hairs? ~ (curl*|grow*) (back )?(in|into|under), trapped hairs?,
+      hairs? ~ (inwards?|inside|sideways), hair (inside|in) (it|them)`,
     pairs: [
       [`${SHAVING_WORDS}, haircut, fade, barber`, 'bump(s|y)?, pimples, spots, whiteheads, lumps'],
     ],
     weak: 'neck',
   },
   razor_burn: {
-    decisive: '(razor|shav*) ?(burn|rash|irritation)',
+    decisive: `(razor|shav*) ?(burn|rash|irritation),
+      aftershave, post shave, alum, (balm|splash) ~ shav*, after (a |the |my |i )?(shave|shaving|razor)`,
     pairs: [
       [
         'shav*, razor',
@@ -182,15 +201,18 @@ export const CONCERN_CUES = {
     strong: 'scalp, thinning, top of my head, receding, hair loss',
   },
   sunburn: {
+    strong: `torched, frazzled, toasted, baked`,
     decisive: `sun ?burn(t|ed)?, (got|get|im|am|gotten) (\\w+ )?(burnt|burned|fried|roasted|cooked), after ?sun, lobster,
       (too much|caught the) sun,
-      forgot ~ sunscreen ~ (\\w+ ){0,3}(red|burn*)`,
+      forgot ~ sunscreen ~ (\\w+ ){0,3}(red|burn*),
+      (pink|red|sore|tender) (from|after) (the |a day in the |being in the |being out in the )?sun, my burn, scorched`,
     pairs: [['burnt, burned, peeling, fried', 'beach, sun, holiday, vacation']],
   },
   results_timeline: {
     overriding: `(when|how (long|soon)) (\\w+ ){0,7}(start* (to )?work*|kicks? in|to work|see (\\w+ )?(results?|difference))`,
     decisive: `how (long|soon|many (weeks|months|days)|quick*|fast) (\\w+ ){0,9}(work|works|working|results?|difference|kicks? in|improve*|clears?|see|notice),
-      when (\\w+ ){0,7}(working|results?|difference|kicks? in|improve*|clears? up|notice), start* (to )?work*, kick* in`,
+      when (\\w+ ){0,7}(working|results?|difference|kicks? in|improve*|clears? up|notice), start* (to )?work*, kick* in,
+      (gets?|getting|got) used to, toleran*, plateau*, (stop*|quit*) (working|being effective), (lose|loses|losing) (its|their) effect*, immune to`,
     pairs: [
       [
         `${ACTIVE_WORDS}, routine, been using, weeks?, month`,

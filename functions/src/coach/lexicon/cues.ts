@@ -19,9 +19,9 @@ export interface TopicCues {
 export type CueTable = Partial<Record<TopicId, TopicCues>>;
 
 export const ACNE_WORDS = `acne, pimples?, (?<!(dark|brown|sun|age|bald) )spots?, breakouts,
-  (break|breaks|breaking|broke|broken) (me )?out, whiteheads, blemish*`;
+  (break|breaks|breaking|broke|broken) (me )?out, whiteheads, blemish*, spotty`;
 export const SUNSCREEN_WORDS = 'sunscreen, spf ?\\d{0,3}, factor \\d\\d';
-export const SHAVING_WORDS = 'shav*, razors?, trimm*, clippers?, blades?';
+export const SHAVING_WORDS = 'shav*, razors?, trimm*, clippers?, (?<!shoulder )blades?';
 export const ACTIVE_WORDS = `retin*, tretinoin, adapalene, benzoyl peroxide, acids?, glycolic, ahas?,
   vitamin c, niacinamide, peptides?`;
 export const PRODUCT_WORDS = `${ACTIVE_WORDS}, ${SUNSCREEN_WORDS}, moisturiser?, cleanser, serums?,

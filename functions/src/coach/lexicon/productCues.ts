@@ -14,14 +14,16 @@ export const PRODUCT_CUES = {
   azelaic_acid: { decisive: 'azelaic acid' },
   niacinamide: { decisive: 'niacinamide' },
   hydrating_ingredients: {
-    decisive:
-      'hyaluronic acid, ceramides?, glycerine?, squalane, humectants?, occlusives?, slugging, panthenol, snail, peptides?',
+    decisive: `hyaluronic acid, ceramides?, glycerine?, squalane, humectants?, occlusives?, slugging, panthenol, snail, peptides?,
+      hydrating (vs|versus|or|and) moisturis*`,
     strong: 'vaseline, petroleum, petrolatum, aquaphor, urea, hydrating (serum|ingredients?)',
   },
   exfoliation: {
+    overriding: `(sugar|coffee|salt|apricot|walnut) scrubs?`,
     decisive: `exfoli*, glycolic, lactic, mandelic, ahas?, phas?, polyhydroxy, (chemical|acid) peels?, peeling solution,
       (face|facial|sugar|coffee|salt|apricot|walnut) scrubs?`,
-    strong: 'scrub*, dead skin, loofah, st ives, (face|cleansing) brush, dermaplan*',
+    strong: `scrub*, dead skin, loofah, st ives, (face|cleansing) brush, dermaplan*,
+      konjac, microbeads?, exfoliators?`,
   },
   combining_actives: {
     decisive:
@@ -37,7 +39,8 @@ export const PRODUCT_CUES = {
   ingredient_safety: {
     decisive: `parabens?, sulph?ates?, sulfates?, sls, phthalates?, silicones?, dimethicone, oxybenzone, benzene, phenoxyethanol,
       mineral oil, endocrine, hormone disrupt*, toxic, toxins, carcinogen*, alcohol denat, (cetyl|cetearyl|denatured) alcohol,
-      ingredients? ~ (avoid|bad|harmful|safe|watch out), clean beauty, what does (non ?)?comedogenic`,
+      ingredients? ~ (avoid|bad|harmful|safe|watch out), clean beauty, what does (non ?)?comedogenic,
+      comedogenic(ity)? (ratings?|scores?|scales?|lists?), hypoallergenic, dermatologist tested, unscented, pore clogging, shea butter, talc, alumini?um, propylene, formaldehyde, cruelty free`,
     pairs: [
       [
         SUNSCREEN_WORDS,
@@ -53,6 +56,7 @@ export const PRODUCT_CUES = {
     weak: 'ingredients?, safe, comedogenic, natural',
   },
   sunscreen_need: {
+    decisive: `(safe|healthy|safely) (\\w+ ){0,5}(tan|colou?r), (fake|self|spray|base) tan*, get (some|a bit of) (colou?r|sun)`,
     pairs: [
       [
         SUNSCREEN_WORDS,
@@ -60,9 +64,9 @@ export const PRODUCT_CUES = {
       every ?day, daily, indoors?, inside, winter, cloud*, overcast, december, january, november, overkill, pointless, rain*, windows?, vit(amin)? d, cancer, office, why (should|do|wear|use), year round, (dont|never) burn`,
       ],
     ],
-    strong:
-      'uv[ab]?, sun (damage|exposure), tan, tann*, sun ?beds?, skin cancer, blue light, melanoma, moles?',
-    weak: `${SUNSCREEN_WORDS}, sun`,
+    strong: `${SUNSCREEN_WORDS}, uv[ab]?, sun (damage|exposure), tan, tann*, sun ?beds?, skin cancer, blue light, melanoma, moles?,
+      in the sun, ginger, fair skin*, (im|youre|are) black, (dark|black|brown) skin(ned)?`,
+    weak: 'sun, summer, outdoors?',
   },
   sunscreen_choice: {
     decisive:
@@ -77,7 +81,8 @@ export const PRODUCT_CUES = {
     strong: SUNSCREEN_WORDS,
   },
   sunscreen_application: {
-    decisive: 're ?appl*, (two|2) fingers?',
+    decisive: `re ?appl*, (two|2) fingers?,
+      re ?do(ing)? (my |the )?(sunscreen|spf), every (2|two|couple( of)?|few) hours, top(ping)? up`,
     pairs: [
       [
         SUNSCREEN_WORDS,
@@ -85,14 +90,17 @@ export const PRODUCT_CUES = {
       once, rub*, (wash|take)* (it )?off`,
       ],
     ],
-    weak: SUNSCREEN_WORDS,
+    strong: SUNSCREEN_WORDS,
   },
   routine_basics: {
     decisive: `(where|how) (\\w+ ){0,3}(start|begin)(?! (using|on|with \\w+ acid|retin*)), (basic|simple|beginner*|starter|minimal*|easy|simplest|lazy) (\\w+ )?(routine|skincare|regimen),
       bare minimum, new to (skincare|this|all), never (\\w+ ){0,3}(skincare|routine), skincare basics,
-      keep it (\\w+ )?simple, (never|only ever) used (anything|water)`,
+      keep it (\\w+ )?simple, (never|only ever) used (anything|water),
+      overwhelm*, so confusing, (a|any|beginners?) guide, like im (five|5), eli5, starter (kit|pack), teach me, (no|dont have a) (clue|idea) (what|where|how) (\\w+ ){0,4}(products?|stuff|start|skincare|any of),
+      what (kind of |sort of )?products (do i|should i|does a \\w+) (need|have), rate my routine, least i can, (only|just) (ever )?used (\\w+ ){0,3}(soap|water), better skin`,
     strong: `beginner, essentials, (a|good) (\\w+ )?(routine|regimen), what routine, get* (started|into skincare), (skip*|miss*) (a|one) (day|night), night shifts?,
-      must haves?, the basics`,
+      must haves?, the basics,
+      (just )?tell me what to (do|buy|use), step one`,
     weak: 'routine, basics, skincare, newbie, regimen, my skin',
   },
   application_order: {
@@ -100,7 +108,9 @@ export const PRODUCT_CUES = {
       (moisturiser|serum|cream|toner|treatment|sunscreen|spf|acid|retinol|niacinamide|peroxide|adapalene|vitamin c) (go |goes )?(on )?(before|after)( or (before|after))? (my |the )?
       (moisturiser|serum|cream|toner|treatment|sunscreen|spf|retinol|niacinamide),
       which (one )?first, what (do i|to) (put|apply|use) (on )?first`,
-    decisive: `(the|in) order, order (of|to|do|should|matter), sequence, goes where, wait ~ between, between (steps|layers|products)`,
+    decisive: `(the|in) order, order (of|to|do|should|matter), sequence, goes where, wait ~ between, between (steps|layers|products),
+      (comes?|goes|go) (before|after|on top|under(neath)?|next), follows? which, (last|first) thing, where (does|do|in) (\\w+ ){1,4}(go|fit), when in (the|my) routine,
+      (balls?|rolls?) up, little balls, (products?|it|they|stuff|serum|moisturiser) (is |are |keeps? )?pill(s|ing)?, (put|apply) (on )?when, what step`,
     pairs: [
       [
         PRODUCT_WORDS,
@@ -111,7 +121,8 @@ export const PRODUCT_CUES = {
   },
   cleansing: {
     decisive: `double cleans*, micellar, (bar|hand|regular|normal) soap, (hot|cold) (showers?|water), (just|only) (use |with )?water, (body wash|shower gel|soap|shampoo) ~ (my |your |the )?face,
-      [2-5] in (1|one), squeaky`,
+      [2-5] in (1|one), squeaky,
+      (hard|soft|tap) water, shower filters?, water softener`,
     strong:
       'cleanser, cleans(e|ing), (wash*|clean*|rins*) (my |your |the )?face, soap, wipes, wash ?cloth, flannel',
     weak: 'wash*, shower*, towel',
@@ -141,7 +152,9 @@ export const PRODUCT_CUES = {
   },
   product_choice: {
     decisive: `expensive, cheaper, cheapest, pric(e|es|ey|y), afford*, dupes?, drug ?store, high end, luxury, fortune, (own|store|name) brands?, on a budget, generic,
-      (mens|womens|wifes|girlfriends|gfs) (\\w+ )?(products?|skincare|stuff|moisturiser|cleanser|creams?), (marketed|made|labell?ed) for (men|women), same brand`,
+      (mens|womens|wifes|girlfriends|gfs) (\\w+ )?(products?|skincare|stuff|moisturiser|cleanser|creams?), (marketed|made|labell?ed) for (men|women), same brand,
+      (marketed|aimed|targeted) (at|to|for) (men|guys|blokes), worth (paying|the (money|price|extra|cost|hype)), own label, paying more,
+      bang for (my |your |the )?buck, value for money`,
     strong: `cheap, brands?, budget, cost*, money, spend*, rip ?off, for men, korean, k beauty,
       \\d+ (quid|bucks|dollars|pounds|euros), la mer`,
     weak: 'cerave, cetaphil, the ordinary, la roche, neutrogena, nivea, kiehls, bulldog, aveeno, vanicream, buy, products?',
@@ -150,7 +163,8 @@ export const PRODUCT_CUES = {
     overriding: `expir*, (out of|use by|sell by|past (its|the)) date, shelf life, (go|goes|gone|went) bad, fridge, refrigerat*`,
     decisive: `(go|goes|gone|went) off, (where|how) ~ (store|keep) (my|it|them|products), separated, once opened,
       (open|opened|unopened) (tube|bottle|jar|tub), place to (keep|store),
-      (is|its|thats|are) (like |about |over |nearly )?(\\d+|a|two|three|few) (years?|months) old`,
+      (is|its|thats|are) (like |about |over |nearly )?(\\d+|a|two|three|few) (years?|months) old,
+      (how long|does|do) ~ (keep(?! (my|it|you|skin))|stay good), has split, heat ruin`,
     pairs: [
       [
         PRODUCT_WORDS,
@@ -162,14 +176,17 @@ export const PRODUCT_CUES = {
   optional_products: {
     decisive: `toners?, (face|sheet|clay|mud|charcoal|led|peel off) masks?, essences?, gua sha, (jade|face|ice) rollers?, red light, (face|facial) (mist|oil|steamer|yoga)s?,
       (need|point of|what is|whats) (a )?serums?, a facial(?! hair), facials`,
-    strong: 'masks?, gadgets?, devices?, concealer, make ?up, mists?',
+    strong: `masks?, gadgets?, devices?, concealer, make ?up, mists?,
+      microcurrent, primer, ampoules?, rose water, dermaplan*`,
     weak: 'serums?',
   },
   diet_lifestyle: {
+    strong: `pillow ?cases?, eggs, eat* nuts, lifestyle`,
     decisive: `diet, dairy, whey, creatine, chocolate, (junk|fast|greasy|fried|spicy) foods?, supplements?, masturbat*, no ?fap, fapping, smok(e|ing), vap(e|ing), nicotine,
       drink* (\\w+ ){0,3}(water|tea|coffee|milk|alcohol|beer), foods? ~ (skin|acne),
       jerk* off, wank*, energy drinks?, gut health,
-      cigarettes?, cigs`,
+      cigarettes?, cigs,
+      (silk|satin) pillow*, (change|wash) (my )?(pillow*|sheets), gluten, fasting, probiotics?, pollution, sleeping position`,
     pairs: [
       [
         'sleep*, stress*, protein, shakes, sugar(?! (or \\w+ )?scrub), milk, eat*, foods?, booze, beer, drinking, coffee(?! scrub), weed, vitamins, soda, pizza, biotin, keto, vegan',
@@ -189,13 +206,16 @@ export const PRODUCT_CUES = {
     ],
     strong: `helmet, sweating,
       hard hat, headband, chin ?strap,
-      sweat`,
+      sweat,
+      cardio, running, jogging, mats`,
     weak: 'gym, sweat*, work ?outs?, exercis*, swim*, pool, sports?',
   },
   home_remedies: {
     overriding: `(make|making) (my|your) own, (diy|home ?made) (\\w+ )?(masks?|scrubs?|toner)`,
     decisive: `tooth ?paste, lemon*, baking soda, bicarb*, (apple cider )?vinegar, acv, turmeric, (coconut|olive|castor) oil, tea tree, witch hazel, tallow, rice water,
-      (home|natural|diy|kitchen|homemade) (remed*|masks?|cures?|treatments?|hacks?), sudocrem, rubbing alcohol, ice cubes?, egg whites?`,
+      (home|natural|diy|kitchen|homemade) (remed*|masks?|cures?|treatments?|hacks?), sudocrem, rubbing alcohol, ice cubes?, egg whites?,
+      hydrogen peroxide, (jojoba|rosehip|argan|almond|emu|hemp|neem) oil, salt water, urine, saliva, potato, banana, aspirin, sanitiser, natural alternatives?,
+      aloe ~ (as|instead)`,
     strong:
       'honey, aloe, garlic, oatmeal, yogh?urt, cucumber, ice, icing, diy, home ?made, remed*, rose ?water',
   },

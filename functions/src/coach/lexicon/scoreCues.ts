@@ -12,8 +12,7 @@ interface Cue {
   patterns: RegExp[];
 }
 
-/** The weights are on the scale of the encoder's log-probabilities, to which they are added. */
-export const CUE_WEIGHTS = { overriding: 11, pair: 7, decisive: 6, strong: 3.5, weak: 1.5 };
+export const CUE_WEIGHTS = { overriding: 16, pair: 7, decisive: 6, strong: 3.5, weak: 1.5 };
 
 const CUE_TABLE: Record<TopicId, TopicCues> = {
   ...CONCERN_CUES,
