@@ -50,6 +50,7 @@ const androidWidgets: WithAndroidWidgetsParams = {
       name: WIDGET_NAME,
       label: WIDGET_TITLE,
       description: WIDGET_DESCRIPTION,
+      previewImage: './assets/widget-preview.png',
       minWidth: '140dp',
       minHeight: '140dp',
       targetCellWidth: 4,

@@ -1,3 +1,4 @@
+import { getReminderId } from '../reminders/planReminders';
 import { PERIOD_LABELS, type Period } from '../routine/routine';
 import { formatCount } from '../text/phrases';
 import type { LocalDate } from '../time/localDate';
@@ -10,7 +11,7 @@ import {
   type Snapshot,
 } from '../widgets/snapshot';
 import { createTimeline, type TimelineEntry } from '../widgets/timeline';
-import { formatVoiceLogId, parseVoiceLogs } from './voiceLog';
+import { parseVoiceLogs } from './voiceLog';
 
 export type VoiceAction = Period | 'streak';
 
@@ -60,7 +61,7 @@ export function handleVoiceRequest(request: VoiceRequest): VoiceResponse {
   const nextSnapshot = addCompletion(snapshot, date, action);
   return {
     reply: `${routineTitle} logged. ${describeStreak(nextSnapshot, date)}`,
-    logId: formatVoiceLogId({ date, period: action }),
+    logId: getReminderId(date, action),
     timeline: createTimeline(nextSnapshot, now),
   };
 }

@@ -7,12 +7,10 @@ export interface VoiceLog {
   period: Period;
 }
 
-/** Returns the queue entry of `log`. It is also the identifier of that routine's reminder. */
-export function formatVoiceLogId({ date, period }: VoiceLog): string {
-  return `${date}:${period}`;
-}
-
-/** Returns the logs in date order, without those whose identifier is malformed. */
+/**
+ * A queue entry is the `date:period` identifier of the routine's reminder. Returns the logs in date
+ * order, without the malformed ones.
+ */
 export function parseVoiceLogs(logIds: readonly string[]): VoiceLog[] {
   return [...logIds].sort().flatMap((logId) => {
     const date = localDateSchema.safeParse(logId.slice(0, 10)).data;

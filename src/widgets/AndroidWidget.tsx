@@ -17,7 +17,7 @@ import { FONTS } from '@/theme/typography';
 
 import { createFlameSvg, createRingSvg } from './androidArtwork';
 
-const MEDIUM_MIN_WIDTH_DP = 280;
+const MEDIUM_MIN_WIDTH_DP = 300;
 
 interface LayoutProps {
   content: WidgetContent;
@@ -101,7 +101,7 @@ function MediumLayout(props: LayoutProps): ReactElement {
     >
       <FlexWidget style={{ flex: 1, height: 'match_parent', justifyContent: 'space-between' }}>
         {renderStreak(props)}
-        {renderHeadline(props, content.title.length > 'Morning'.length ? 26 : 34)}
+        {renderHeadline(props, 28)}
       </FlexWidget>
       {content.rings.map((ring) => (
         <FlexWidget

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { LiveActivityContent } from '@domain/widgets/liveActivityContent';
 import type { WidgetContent, WidgetRing } from '@domain/widgets/widgetContent';
@@ -13,6 +13,7 @@ import { createThemedStyles, RADIUS, SPACING, useTheme, type ColorName } from '@
 
 // These previews follow the native layouts in src/widgets.
 
+const NARROW_WINDOW_WIDTH = 360;
 const PERIOD_ICONS = { AM: 'sunny', PM: 'moon' } as const;
 
 /** A preview has a fixed size, like the widget that it shows. */
@@ -78,15 +79,16 @@ function Headline({
 
 export function HomeScreenPreview({ content }: { content: WidgetContent }): ReactElement {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
-    <Card style={styles.homeWidget}>
+    <Card style={[styles.homeWidget, isNarrow && styles.narrowHomeWidget]}>
       <Stack isFlexible justify="space-between">
         <Streak content={content} color="accentText" />
         <Headline content={content} variant="subtitle" />
       </Stack>
       {content.rings.map((ring) => (
         <Stack key={ring.period} align="center" justify="center">
-          <Ring ring={ring} size={54} color="accentText" />
+          <Ring ring={ring} size={isNarrow ? 44 : 54} color="accentText" />
           <FixedText variant="captionStrong" style={styles.ringLabel}>
             {ring.label}
           </FixedText>
@@ -160,6 +162,7 @@ export function LiveActivityPreview({ content }: { content: LiveActivityContent 
 
 const useStyles = createThemedStyles(({ colors }) => ({
   homeWidget: { height: 140, flexDirection: 'row', padding: SPACING.lg },
+  narrowHomeWidget: { height: 120, gap: SPACING.sm, padding: SPACING.md },
   ringLabel: { marginTop: SPACING.sm },
   liveActivity: {
     padding: SPACING.lg,
