@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { CONCERN_LABELS, FACIAL_HAIR_LABELS, SKIN_TYPE_LABELS } from '@domain/profile/labels';
 import { formatCount } from '@domain/text/phrases';
@@ -9,7 +10,6 @@ import { Badge } from '@/components/Badge';
 import { FeatureCard } from '@/components/Card';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { formatDate } from '@/copy/dates';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { SPACING } from '@/theme';
 
@@ -25,7 +25,7 @@ function listFacts({ profile, scans, checkIns, progress }: CoachContext): string
     otherConcernCount > 0 && formatCount(otherConcernCount, 'more concern'),
     profile.facialHair && FACIAL_HAIR_LABELS[profile.facialHair],
     'Both routines',
-    scan && `Scan ${scan.overall} · ${formatDate(scan.date, 'short')}`,
+    scan && `Last scan ${scan.overall}`,
     checkIns.length > 0 && formatCount(checkIns.length, 'check-in'),
     progress.currentStreak > 0 && `${progress.currentStreak}-day streak`,
   ].filter((fact) => typeof fact === 'string');
@@ -35,7 +35,7 @@ function listFacts({ profile, scans, checkIns, progress }: CoachContext): string
 export function ContextCard({ context }: { context: CoachContext }): ReactElement {
   const isShortWindow = useIsShortWindow();
   return (
-    <FeatureCard style={{ padding: SPACING.lg }}>
+    <FeatureCard style={styles.card}>
       <Row gap="md">
         {!isShortWindow && <Illustration name="coach" size={52} />}
         <Stack isFlexible>
@@ -47,7 +47,7 @@ export function ContextCard({ context }: { context: CoachContext }): ReactElemen
           </Text>
         </Stack>
       </Row>
-      <Row gap="sm" isWrapping>
+      <Row isWrapping style={styles.facts}>
         {listFacts(context).map((fact) => (
           <Badge key={fact} label={fact} tone="accent" />
         ))}
@@ -55,3 +55,8 @@ export function ContextCard({ context }: { context: CoachContext }): ReactElemen
     </FeatureCard>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.lg },
+  facts: { gap: 6 },
+});
