@@ -28,7 +28,7 @@ const SECTIONS: MethodSection[] = [
       {
         icon: 'layers-outline',
         label: 'It looks at bare skin',
-        description: 'Eyes, brows, lips and facial hair are left out, and shine is set apart.',
+        description: 'Eyes, brows, lips and facial hair are left out, and shine is allowed for.',
       },
       {
         icon: 'contrast-outline',
@@ -55,7 +55,7 @@ const SECTIONS: MethodSection[] = [
       {
         icon: 'sparkles-outline',
         label: SCORE_LABELS.clarity,
-        description: 'How much spots stand out. You get a level, never a count.',
+        description: 'How much red or dark spots stand out. It never counts them.',
       },
       {
         icon: 'color-filter-outline',
@@ -75,25 +75,25 @@ const SECTIONS: MethodSection[] = [
       {
         icon: 'swap-vertical',
         label: 'Small changes are noise',
-        description: `Two photos of the same skin differ, so a change of up to ${SCORE_NOISE.overall} points overall counts as about the same. Single scores vary a little more.`,
+        description: `Two photos in the same light can differ by ${SCORE_NOISE.overall} points overall, so that counts as about the same. Single scores, and photos on different days, vary more.`,
       },
       {
         icon: 'sunny-outline',
         label: 'Light and camera matter',
         description:
-          'Use the same place, light and phone each time, with no filter. Compare yourself with yourself, not with others.',
+          'We tested mostly on studio photos, so compare only with your own scans. Use the same place, light and phone each time, with no filter.',
       },
       {
         icon: 'people-outline',
         label: 'Deeper skin tones',
         description:
-          "Redness is harder to see from Monk tone 5, so a scan can miss it. We haven't been able to test tones 9 and 10.",
+          "A scan can miss redness and shine on deeper skin. We haven't tested it on real faces of tones 9 and 10.",
       },
       {
         icon: 'medkit-outline',
         label: "It can't diagnose anything",
         description:
-          "It doesn't check moles. See a doctor or dermatologist about anything that changes, bleeds, hurts or won't heal.",
+          "Freckles and moles just count as dark spots. It doesn't check them. See a doctor or dermatologist about anything that changes, bleeds, hurts or won't heal.",
       },
     ],
   },
