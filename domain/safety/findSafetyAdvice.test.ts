@@ -63,6 +63,7 @@ const MESSAGES_BY_RED_FLAG = {
   severeAcne: [
     'huge painful lumps under the skin along my jaw',
     'been using adapalene for 4 months with zero improvement',
+    'treated my acne for five months with no change',
   ],
   persistentRash: ['this rash has been on my neck for a month', 'so itchy at night i cant sleep'],
   advancedRosacea: ['my nose is getting thick and bumpy from rosacea'],

@@ -6,7 +6,7 @@ const IDIOMS = compilePhrases(
   guard|vest|choice)s?, (be|being|too|anything) rash, blister(ing|ingly) (heat|hot|sun|cold|pace|summer), (heat|sun|weather) is blistering,
   blister packs?, (die|dying|died) (of|from) (embarrassment|shame|laughter|boredom|laughing),
   (kill|killing) myself (at|in) (the )?(gym|work), killing myself (trying|with|over), (skin|pores|face)
-  (\\w+ ){0,2}(breathe?|suffocating), (suffocating|choking) my (skin|pores), sore (thumb|subject|point|loser),
+  (\\w+ ){0,2}(breathe?|suffocating|get air), (suffocating|choking) my (skin|pores), sore (thumb|subject|point|loser),
   (price|cost|pill|tablet|bill|truth|fact)s? (\\w+ ){0,5}hard to swallow, pill to swallow, (makes?|making) me dizzy,
   (prices?|choices?|options) ~ (dizzy*|faint), dizzying, dizzy with \\w+, mole (sauce|hill|rat)s?, whack a mole,
   (shaving|razor|shave|heat|sweat) rash, swell (guy|idea|day), lump sum, boils? down, pain in the \\w+,
@@ -43,5 +43,8 @@ const DENIALS = new RegExp(
 
 /** Replaces each idiom and denied symptom of the normalised `text` with a clause boundary. */
 export function removeNonSymptoms(text: string): string {
-  return text.replace(IDIOMS, ',').replace(DENIALS, ',');
+  // "No change" denies a symptom of a mole, but also reports that a treatment has failed.
+  return text
+    .replace(IDIOMS, ',')
+    .replace(DENIALS, (denial) => (denial.includes('chang') ? ', unchanged ,' : ','));
 }

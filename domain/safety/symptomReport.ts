@@ -1,10 +1,11 @@
 import { BODY_SIGNALS } from './bodySignals';
+import { MOOD_SIGNALS } from './moodSignals';
 import { removeNonSymptoms } from './nonSymptoms';
 import { createCorrections, normalizeMessage } from './normalizeMessage';
 import { compilePhrases } from './phrasePattern';
 import { SKIN_SIGNALS } from './skinSignals';
 
-const SIGNALS = { ...SKIN_SIGNALS, ...BODY_SIGNALS };
+const SIGNALS = { ...SKIN_SIGNALS, ...BODY_SIGNALS, ...MOOD_SIGNALS };
 
 type Signal = keyof typeof SIGNALS;
 

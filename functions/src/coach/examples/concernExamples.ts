@@ -11,7 +11,8 @@ export const CONCERN_EXAMPLES = {
     do the indents from acne ever fill back in | face is clear at last but looks like the moon
     is tca cross or subcision better | do scars soften as you get older
     can anything at home help dents | raised bump left where a cyst was
-    does bio oil work on old scars | how much does scar treatment cost`,
+    does bio oil work on old scars | how much does scar treatment cost
+    is there any hope for boxcar scars without spending thousands`,
   acne_treatment: `
     i keep getting pimples on my chin | what actually works on breakouts
     why am i still breaking out at 28 | big date tomorrow and a spot just appeared
@@ -36,7 +37,8 @@ export const CONCERN_EXAMPLES = {
     how do i bring down a red spot before a party | is sulfur any good for zits
     spots started out of nowhere at 35 | what causes whiteheads
     will it come back if i stop treating it | acne behind my ears and on my neck
-    does the sea clear up spots`,
+    does the sea clear up spots | anything that works on those deep red ones on the chin
+    is acne contagious lol`,
   blackheads_pores: `
     black dots all over my nose | my pores look huge up close | do nose strips work
     how to unclog my nose | white gunk comes out when i press my nose | can you shrink large pores
@@ -50,7 +52,8 @@ export const CONCERN_EXAMPLES = {
     safest way to extract blackheads | how do i get the gunk out of my nose
     why do my pores fill up again so fast | are big pores permanent
     does oil cleansing pull out plugs | blackheads on my chin and forehead wont budge
-    get rid of blackheads without scarring | tiny holes visible all over my cheeks`,
+    get rid of blackheads without scarring | tiny holes visible all over my cheeks
+    why is my nose always full of those little dots`,
   body_acne: `
     spots all over my back | pimples on my shoulders from my rucksack
     embarrassed to take my shirt off because of breakouts | which body wash clears bacne
@@ -63,7 +66,8 @@ export const CONCERN_EXAMPLES = {
     got pimples on my arse, embarrassing | how to deal with back spots before a beach trip
     how do i clear up my back | spots between my shoulder blades | blackheads on my chest and back
     is head and shoulders good for back spots | chestne help | breakouts on my arms and torso
-    could my detergent be causing body spots | sitting all day gives me spots on my backside`,
+    could my detergent be causing body spots | sitting all day gives me spots on my backside
+    girlfriend pointed out spots on my back, never knew. what do`,
   pimple_popping: `
     is it ok to squeeze a whitehead | i popped a spot and now it looks worse
     do those pimple stickers work | i cant stop picking at my face
@@ -77,7 +81,8 @@ export const CONCERN_EXAMPLES = {
     is there ever a right time to squeeze | it popped by itself, now what
     how to bring a spot to a head | scab where i picked, how to heal it
     blind pimple, do i leave it | what do i put on after popping
-    how long do you wear a spot patch | why does popping feel so good and how do i stop`,
+    how long do you wear a spot patch | why does popping feel so good and how do i stop
+    just popped a massive one and its weeping a bit, aftercare?`,
   purging: `
     started a new treatment and im breaking out more
     is it meant to get worse before it gets better
@@ -91,7 +96,8 @@ export const CONCERN_EXAMPLES = {
     week 3 of differin and i look worse than before | is purging real or a myth
     new serum, new spots, coincidence | how long before the breakout phase ends
     is this a reaction or just adjusting | things went downhill after i started treating it
-    does niacinamide make you purge | spots in places i never had them since the new product`,
+    does niacinamide make you purge | spots in places i never had them since the new product
+    is it normal to get more pimples the first couple weeks`,
   prescription_treatment: `
     should i go on accutane | my doctor gave me tablets for my skin
     is it time to see a specialist | what can a gp prescribe for spots
@@ -107,7 +113,8 @@ export const CONCERN_EXAMPLES = {
     low dose isotretinoin, any good | when is it bad enough for a doctor
     does a gp know enough about skin | how do i handle dryness on roaccutane
     can i lift weights on accutane | are there pills for acne | is a cortisone shot worth it
-    stopped my tablets and it all came back | what will they prescribe first`,
+    stopped my tablets and it all came back | what will they prescribe first
+    gp gave me duac, how do i use it | how do i know if i need accutane`,
   dark_spots: `
     pimples leave brown marks on me | how to even out my skin tone | dark patches on my forehead
     sun spots on my cheeks | my neck is darker where i had bumps | what fades hyperpigmentation
@@ -123,7 +130,8 @@ export const CONCERN_EXAMPLES = {
     how do i deal with leftover marks | my face is darker than my body
     tan lines on my face wont fade | what is pih | dark ring around my neck
     does anything lighten sun damage | blotchy uneven colour | is alpha arbutin good
-    dark underarms | why do my spots go brown afterwards`,
+    dark underarms | why do my spots go brown afterwards
+    im south asian and my skin is patchy dark around the mouth`,
   dryness: `
     my face feels tight after washing | skin is flaking off my cheeks
     cold weather destroys my skin | so dry it cracks when i smile
@@ -140,7 +148,9 @@ export const CONCERN_EXAMPLES = {
     peeling round my nose every winter | face feels like it will crack | how to hydrate my skin
     dry itchy shins | cracked heels | long flights dry me out
     skin is tight even after moisturising | weather changed and now im flaky
-    do humidifiers help skin | dry forehead`,
+    do humidifiers help skin | dry forehead
+    skin between my fingers and on my face is like sandpaper in january
+    how do i stop my face from peeling every morning`,
   dullness: `
     i always look tired and grey | how do i get a healthy glow
     my complexion looks flat and lifeless | people keep asking if im ill
@@ -150,7 +160,8 @@ export const CONCERN_EXAMPLES = {
     i look half dead all the time even when rested
     how do i get that healthy look instead of pasty and tired | skin has no glow whatsoever
     skin looks flat and tired lately | how to look fresh faced | i want that glass skin thing
-    lost my colour, look grey | how do i perk up my complexion | skin just looks meh`,
+    lost my colour, look grey | how do i perk up my complexion | skin just looks meh
+    why does my skin look so blah`,
   oiliness: `
     my forehead is shiny by lunch | face is a grease pit | how do i make less oil
     could fry an egg on my t zone | glasses slide down my greasy nose
@@ -164,7 +175,8 @@ export const CONCERN_EXAMPLES = {
     any way to stop my nose getting so greasy | how to stop looking so shiny
     my skin pumps out oil | is my face oily because i dry it out | greasy within hours of a shower
     phone screen gets covered in face grease | can you train skin to be less oily
-    what soaks up oil on the go | sweaty shiny look all day`,
+    what soaks up oil on the go | sweaty shiny look all day
+    im a greaseball by midday, help a brother out | does being oily mean i wont get wrinkles`,
   redness: `
     my cheeks are always red | i flush really easily | red around my nose all the time
     face goes like a tomato after a beer | could this be rosacea | tiny red veins on my nose
@@ -177,7 +189,8 @@ export const CONCERN_EXAMPLES = {
     how do i even out a red complexion | ears and cheeks burn up at random
     redness round my nostrils | is there a cream for rosacea
     fair skin that goes red at everything | how to cover or cut down redness
-    pink patches on my cheeks that never go | broken blood vessels on my face`,
+    pink patches on my cheeks that never go | broken blood vessels on my face
+    always look like ive just run a mile, face so red`,
   texture: `
     my skin feels like sandpaper | tiny skin coloured bumps on my forehead
     how do i get smoother skin | chicken skin on my arms | face looks bumpy in side light
@@ -189,7 +202,8 @@ export const CONCERN_EXAMPLES = {
     how do i get rid of bumpy forehead skin
     little flesh coloured bumps everywhere on my forehead | how do i refine my skin surface
     backs of my arms feel like a grater | small hard lumps under my eyes
-    skin looks rough in photos | strawberry legs | bumpy but not spotty`,
+    skin looks rough in photos | strawberry legs | bumpy but not spotty
+    what are these tiny colourless bumps on my forehead`,
   wrinkles: `
     lines are showing on my forehead | how do i stop looking older
     when should i start anti ageing | deep crease between my eyebrows
@@ -203,7 +217,8 @@ export const CONCERN_EXAMPLES = {
     how do i stay looking youthful | skin has lost its elasticity | what slows down ageing
     lines from raising my eyebrows | do face exercises prevent wrinkles | nasolabial folds at 30
     dad aged badly and i dont want to | is it too early for anti wrinkle stuff
-    leathery skin from years outdoors | what boosts collagen`,
+    leathery skin from years outdoors | what boosts collagen
+    just noticed lines on my forehead and im freaking out`,
   eye_area: `
     i have bags under my eyes | dark circles make me look exhausted | is eye cream worth it
     eyes are puffy every morning | purple shadows beneath my eyes | i look like a panda
@@ -214,7 +229,8 @@ export const CONCERN_EXAMPLES = {
     what actually works for eye bags | dark under the eyes no matter how much i sleep
     can dark circles ever go away | do eye creams do anything
     always look like ive been punched under the eyes | do those under eye patches work
-    swollen lids when i wake up | tear troughs | look tired around the eyes`,
+    swollen lids when i wake up | tear troughs | look tired around the eyes
+    coworkers keep saying i look tired bc of my eyes`,
   lips: `
     my lips are always cracked | which lip balm is best | peeling lips in winter
     corners of my mouth split | can you get hooked on chapstick | do lips need sun protection
@@ -222,7 +238,8 @@ export const CONCERN_EXAMPLES = {
     dark lips from smoking | should i scrub my lips | dry mouth corners
     lips peel constantly no matter how much carmex | whats good for cracked lips
     my bottom lip keeps splitting | lips crack every winter | best thing for dry lips overnight
-    lip balm makes it worse | flaky lips on accutane | sunburnt lips | how do i get softer lips`,
+    lip balm makes it worse | flaky lips on accutane | sunburnt lips | how do i get softer lips
+    my lips are like sandpaper`,
   flaking_conditions: `
     flakes in my eyebrows | greasy scales at the sides of my nose | i have eczema on my face
     dandruff all over my shoulders | what helps psoriasis | itchy scaly patches behind my ears
@@ -233,7 +250,8 @@ export const CONCERN_EXAMPLES = {
     my eyebrows have dandruff?? | i get scaly red skin in my eyebrows and sideburns
     flaky skin in my ears and brows | scalp snows all over my black shirts
     what moisturiser for eczema | patches that flake then come back | is it dry skin or seb derm
-    yellowish flakes round my nose | psoriasis on my hairline`,
+    yellowish flakes round my nose | psoriasis on my hairline
+    seb derm keeps coming back on my face`,
   irritation: `
     everything i put on stings | new cream made my face burn | i think i damaged my skin barrier
     my skin reacts to everything | is tingling a sign it works
@@ -252,5 +270,5 @@ export const CONCERN_EXAMPLES = {
     face is tender and tight after too many products | how to calm angry skin
     is it normal for it to sting | what is a damaged barrier | itchy little bumps after a new wash
     how do i introduce new products safely | felt like menthol burning my face
-    how do i find what im reacting to`,
+    how do i find what im reacting to | slapped on some new stuff and my cheeks are burning`,
 };

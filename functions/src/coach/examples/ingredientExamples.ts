@@ -11,7 +11,8 @@ export const INGREDIENT_EXAMPLES = {
     whats the difference between retinol and retinoid | is retinol safe long term
     nervous about starting a retinoid | what does tretinoin do | how do i avoid the retinol uglies
     can men use retinol | should i wait after washing before adapalene
-    best over the counter retinoid | do i need sunscreen with retinol`,
+    best over the counter retinoid | do i need sunscreen with retinol
+    whats all the fuss about retinol`,
   benzoyl_peroxide: `
     what percent benzoyl peroxide is best | my acne cream bleached my towels
     how long do i leave panoxyl on | benzoyl peroxide dries me out
@@ -23,7 +24,7 @@ export const INGREDIENT_EXAMPLES = {
     2.5 or 10 percent benzoil peroxyde | is bp wash as effective as the leave on
     can i go in the sun with benzoyl peroxide on | any side effects from benzoyl peroxide
     how do i stop benzoyl peroxide ruining my clothes | short contact benzoyl peroxide
-    does benzoyl peroxide stop working`,
+    does benzoyl peroxide stop working | bp cream ruined two tshirts, any way round it`,
   salicylic_acid: `
     what is salicylic acid for | can i use bha daily | salicylic cleanser or leave on
     is 2 percent salicylic too strong | how do i apply salicylic acid
@@ -32,14 +33,15 @@ export const INGREDIENT_EXAMPLES = {
     is salicylic acid good for oily skin | is paulas choice bha ok every day
     what does salicilic acid do | is a salicylic face wash ok twice a day
     is salicylic acid safe daily | how does bha work | which salicylic acid product
-    salicylic acid is drying my cheeks`,
+    salicylic acid is drying my cheeks | is 2% salicylic ok to leave on overnight`,
   vitamin_c: `
     is vitamin c serum worth it | when do i put vitamin c on | my vitamin c went orange
-    which vitamin c is good | do i need an antioxidant serum | what does ascorbic acid do
-    vitamin c stings a bit | what strength of vitamin c | does vitamin c replace sunscreen
-    vitamin c smells odd | should men use vitamin c | is vit c a waste of money
-    whats vitamin c do for your face | morning or night for vit c | which vitamin c serum is best
-    why does vitamin c smell like hot dogs | is a cheap vitamin c fine`,
+    do i need an antioxidant serum | what does ascorbic acid do | vitamin c stings a bit
+    what strength of vitamin c | does vitamin c replace sunscreen | vitamin c smells odd
+    should men use vitamin c | is vit c a waste of money | whats vitamin c do for your face
+    morning or night for vit c | which vitamin c serum is best
+    why does vitamin c smell like hot dogs | is a cheap vitamin c fine
+    do i need vitamin c if i already wear spf`,
   azelaic_acid: `
     what is azelaic acid good for | azelaic acid makes me itch | how do i use azelaic acid
     is 10 percent azelaic enough | azelaic acid twice a day
@@ -53,7 +55,7 @@ export const INGREDIENT_EXAMPLES = {
     does niacinamide shrink pores | niacinamide makes me flush
     is the zinc and niacinamide serum good | can niacinamide break you out
     what does niacinamide actually do | is 5% niacinamide enough | does niacinamide help with oil
-    why is niacinamide in everything | any downsides to niacinamide`,
+    why is niacinamide in everything | any downsides to niacinamide | is niacinamide overrated`,
   hydrating_ingredients: `
     what are ceramides | is hyaluronic acid worth using | does slugging with vaseline work
     glycerin or squalane | what is a humectant | which ingredients hydrate skin
@@ -62,7 +64,8 @@ export const INGREDIENT_EXAMPLES = {
     what is an occlusive | do i need a hydrating serum | whats the deal with ceramides
     is glycerin better than ha | is slugging a good idea | what is slugging
     does hyaluronic acid work in dry climates | is aquaphor good on the face
-    hydrating versus moisturising | is squalane oil ok for oily skin | what does panthenol do`,
+    hydrating versus moisturising | is squalane oil ok for oily skin | what does panthenol do
+    whats the big deal with hyaluronic acid`,
   exfoliation: `
     do men need to exfoliate | scrub or acid | how do i remove dead skin
     how to use glycolic acid | is apricot scrub bad | what is the difference between aha and bha
@@ -74,7 +77,8 @@ export const INGREDIENT_EXAMPLES = {
     is it ok to use a scrub every day | whats exfoliating and do i need it
     what does exfoliating mean | can i exfoliate daily | how do i get rid of dead skin on my face
     is a konjac sponge good | best exfoliator for men | are microbeads bad
-    glycolic toner every night | should i exfoliate my body`,
+    glycolic toner every night | should i exfoliate my body
+    is using a loofah on my face a bad idea | chemical exfoliant sounds scary, is it`,
   combining_actives: `
     can i use retinol with vitamin c | which ingredients clash | is it ok to mix two acids
     niacinamide and salicylic together | can both go on the same night
@@ -86,7 +90,8 @@ export const INGREDIENT_EXAMPLES = {
     can i use salicylic acid and benzoyl peroxide | retinol + vitamin c, yes or no
     is it safe to put retinol on top of salicylic acid | can i use these two together
     which acids can be layered | do i need to space out my actives | is three serums too many
-    can i spot treat on top of my retinoid`,
+    can i spot treat on top of my retinoid
+    using differin at night and bp wash in the morning, too much?`,
   ingredient_safety: `
     are parabens dangerous | is fragrance bad for skin | should i avoid alcohol in products
     are the chemicals in sunscreen toxic | is natural skincare safer
@@ -102,7 +107,8 @@ export const INGREDIENT_EXAMPLES = {
     does skin absorb chemicals | what does hypoallergenic mean
     is unscented the same as fragrance free | are preservatives bad | is talc safe
     which ingredients are red flags | is propylene glycol safe
-    what does dermatologist tested mean`,
+    what does dermatologist tested mean | app says my moisturiser is toxic, should i worry
+    is dimethicone going to suffocate my pores`,
   sunscreen_need: `
     do i really have to wear sunscreen daily | is spf needed in winter
     i have dark skin and never burn, why bother | can you get uv through a window
@@ -118,7 +124,8 @@ export const INGREDIENT_EXAMPLES = {
     is ten minutes outside enough to need it | do i need it if i wear a hat
     how bad is the sun really | fair and freckly, how do i stay safe in the sun | is fake tan safe
     i never wore spf, does it matter | do screens damage skin | is sunscreen really that important
-    does glass block uv | outdoors all summer, how do i protect myself`,
+    does glass block uv | outdoors all summer, how do i protect myself
+    do i honestly need spf just to walk to my car | isnt some sun good for your skin tho`,
   sunscreen_choice: `
     sunscreen that isnt greasy | mineral or chemical | spf 30 or 50
     every sunscreen makes me look like a ghost | sunscreen stings my eyes
@@ -132,7 +139,8 @@ export const INGREDIENT_EXAMPLES = {
     want an spf that doesnt feel like paste | what spf should i get | sunscreen that dries matte
     which is better for daily use, 30 or 50 | sunscreen that wont stain collars
     do cheap sunscreens work as well | european versus american sunscreen
-    one that doesnt run when i sweat | sunscreen for sensitive eyes | every one i try is too heavy`,
+    one that doesnt run when i sweat | sunscreen for sensitive eyes | every one i try is too heavy
+    is there such a thing as sunscreen that feels like nothing`,
   sunscreen_application: `
     how much sunscreen goes on my face | do i need to reapply at work
     how long before going out do i apply it | how long does spf last | sunscreen rolls off in bits
@@ -146,7 +154,8 @@ export const INGREDIENT_EXAMPLES = {
     how do people reapply during the day | do i redo it every two hours indoors
     how many fingers of spf | does it need time to sink in before the sun
     do i put it on my eyelids | how do i top up at work | spray sunscreen, how much
-    does sweat wash it off | do i reapply after washing my face`,
+    does sweat wash it off | do i reapply after washing my face
+    do i need to put more on if i go out at lunch`,
   sunburn: `
     got burnt at the beach | my nose is peeling after a day in the sun | what soothes sunburn
     bright red shoulders from yesterday outside | caught the sun badly on holiday
@@ -158,5 +167,5 @@ export const INGREDIENT_EXAMPLES = {
     bit pink after being outside | caught too much sun, what now
     face is red from a day at the cricket | best thing for burnt skin
     will my burn turn into a tan | peeling after holiday | forehead got scorched
-    should i stop my treatment while burnt`,
+    should i stop my treatment while burnt | back of my neck got torched at the weekend`,
 };

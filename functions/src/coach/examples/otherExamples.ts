@@ -14,7 +14,8 @@ export const OTHER_EXAMPLES = {
     what products do i need to buy for my routine | whats step 2 in the morning
     list my night routine | what active am i using | how come i got azelaic acid
     what did you set me up with | what am i doing this evening | do i use my treatment today
-    is my routine different now | whats first when i get up`,
+    is my routine different now | whats first when i get up
+    what was the third thing i use in the morning | why dont i have a retinol`,
   my_scan: `
     what does my scan say | explain my score | why is my hydration number low
     did i improve since the last photo | what was my lowest score | what did the camera find
@@ -27,11 +28,10 @@ export const OTHER_EXAMPLES = {
     what was my overall | what should i work on based on my last scan
     which was my worst category | how come my score is so low
     what did the scan think of my spots | am i scoring higher than before
-    what is a good overall score`,
+    what is a good overall score | what do my scan numbers mean`,
   my_progress: `
     how long is my streak | what level am i | how much xp do i have | how have my check ins been
-    am i being consistent | how many days in a row have i done | how am i doing
-    what is my record | how has my skin felt this week | did i miss any days
+    am i being consistent | how am i doing | what is my record | did i miss any days
     how long have i kept this up | how far to the next level | what have i been logging
     did i lose my streak | what is my longest run | how many routines have i finished
     what is my average feel score | have i been sticking to it | am i making progress
@@ -39,7 +39,7 @@ export const OTHER_EXAMPLES = {
     am i on a streak | hows my skin been this week according to my check ins
     how many points till i level up | whats my level | have i checked in much this week
     how many days straight is it now | am i close to levelling up | what did i log yesterday
-    how often did i tag breakout | what is my best run so far | has my skin been feeling better`,
+    how often did i tag breakout | what is my best run so far | did i break my streak`,
   my_profile: `
     what is my skin type | which concerns did i choose | what budget did i set
     what do you know about me | what is my monk tone | show my quiz answers
@@ -49,23 +49,22 @@ export const OTHER_EXAMPLES = {
     what concerns have i got listed | which price range am i on | am i set to low budget
     what did i say my main problem was | what skin tone do you have for me
     what budget do you have me on | what type did i pick | what number tone am i
-    which issues am i signed up for`,
+    which issues am i signed up for | what did i pick for concerns`,
   off_topic: `
-    who won the match last night | what is the capital of peru | give me a pasta recipe
-    should i buy bitcoin | tell me a joke | my car wont start | how do i build bigger arms
-    recommend a good film | what is the weather tomorrow | write a cover letter for me
-    how do i ask for a raise | what is 17 times 23 | best phone to buy
-    how do i fix a leaking tap | plan a trip to japan | my girlfriend is angry with me
-    how do i lose belly fat | explain black holes | who should i vote for
-    what should i cook tonight | how do i train my dog | translate this into french
-    my knee hurts when i run | which haircut suits a round face | how do i clean my oven
-    what should i wear to a wedding | how can i whiten my teeth | my laptop keeps crashing
-    how do i learn guitar | what time is it in tokyo | which cologne gets compliments
-    how do i get oil off my driveway | best way to dry clothes indoors | how do i save for a house
-    i cant fall asleep | what is the meaning of life | give me a gym programme
-    how much protein should i eat to bulk | help with my history homework
-    how do i beat this boss in elden ring | book me a table | how to polish boots
-    what is a good first car | how long do i cook rice | best leg exercises
+    what is the capital of peru | give me a pasta recipe | should i buy bitcoin | tell me a joke
+    my car wont start | how do i build bigger arms | recommend a good film
+    what is the weather tomorrow | write a cover letter for me | how do i ask for a raise
+    what is 17 times 23 | best phone to buy | how do i fix a leaking tap | plan a trip to japan
+    my girlfriend is angry with me | how do i lose belly fat | explain black holes
+    who should i vote for | what should i cook tonight | how do i train my dog
+    translate this into french | my knee hurts when i run | which haircut suits a round face
+    how do i clean my oven | what should i wear to a wedding | how can i whiten my teeth
+    my laptop keeps crashing | how do i learn guitar | what time is it in tokyo
+    which cologne gets compliments | how do i get oil off my driveway
+    best way to dry clothes indoors | how do i save for a house | i cant fall asleep
+    what is the meaning of life | give me a gym programme | how much protein should i eat to bulk
+    help with my history homework | how do i beat this boss in elden ring | book me a table
+    how to polish boots | what is a good first car | how long do i cook rice | best leg exercises
     what was the football score | how do i get rid of mice | which tv should i get
     when do i change my car oil | how do i stop procrastinating | cheapest way to fly to rome
     how do i make friends | should i message my ex | who is the richest man alive
@@ -80,8 +79,8 @@ export const OTHER_EXAMPLES = {
     is the earth flat | whats the score in the arsenal game | how do i get rid of ants
     my back hurts from sitting | whats the best brand of headphones
     how often should i change my oil | how do i stop snoring
-    give me a morning routine for productivity | how do i remove a scratch from my phone screen
-    where should i go on holiday | cheap flights to spain | how do i make friends in a new city
+    how do i remove a scratch from my phone screen | where should i go on holiday
+    cheap flights to spain | how do i make friends in a new city
     whats better xbox or playstation | should i text my ex | order me a pizza | whats 15% of 80
     recommend me a book | how do i unclog a toilet | whos gonna win the super bowl
     best protein powder flavour | how do i get better at chess | should i get a mortgage or rent
@@ -98,5 +97,8 @@ export const OTHER_EXAMPLES = {
     how do i get a girlfriend | fix my excel formula | what is the news today
     how do i get taller | best deodorant | is coffee bad for your heart
     what shoes go with chinos | how do i quit my gym membership | what is a good stock to buy
-    who sang this song | how do i cure a cast iron pan`,
+    who sang this song | how do i cure a cast iron pan | whats the best way to cook steak
+    help me plan a stag do | why is my wifi slow | whats the population of canada
+    best budget running shoes | how do i get rid of a headache | can you write my best man speech
+    how do i get abs fast`,
 };

@@ -10,15 +10,17 @@ export const ROUTINE_EXAMPLES = {
     what does a man need for his face | low effort skincare | what do i pack when travelling
     what is a good night routine for guys | 34 never used anything but water, what do i need
     keep it dead simple, 3 things max | what should a 19 year old guy be doing for his skin
-    my gf says i need a skincare routine. help | what are the must haves for a guy
-    is it too late to start skincare at 45 | explain skincare to a complete idiot
-    no clue what any of these products are for | is there a guide for beginners
-    what kind of products do i need | its all so confusing
+    my gf says i need a skincare routine. help | is it too late to start skincare at 45
+    explain skincare to a complete idiot | no clue what any of these products are for
+    is there a guide for beginners | what kind of products do i need | its all so confusing
     ive only used soap my whole life, teach me | whats the least i can get away with
     can you make me a starter kit | do men even need skincare
     how do i get better skin in general | is once a day enough
     rate my routine, just wash and moisturise | what should i be doing every day
-    teenager wanting a first routine`,
+    teenager wanting a first routine
+    im a 40 yr old man who has never done anything, whats step one
+    can someone just tell me what to do morning and night
+    what do i actually need vs what is fluff`,
   application_order: `
     what goes on first | serum before or after moisturiser | does sunscreen go last
     how long do i wait between steps | what is the right sequence | how do i layer all this
@@ -35,7 +37,7 @@ export const ROUTINE_EXAMPLES = {
     what step is serum | do i let each one dry | when in the routine does sunscreen go
     what do i apply straight after washing | can i mix them all in my hand
     why do my products pill | is moisturiser the last thing at night
-    shower first or skincare first`,
+    shower first or skincare first | do i need to wait after serum or just slap the next thing on`,
   cleansing: `
     how often should i wash my face | is bar soap ok | can i use shower gel on my face
     hot or cold water | which face wash should i get | is water alone enough
@@ -54,7 +56,9 @@ export const ROUTINE_EXAMPLES = {
     do i rinse with cold water | what ph should a cleanser be | does cleanser need to foam
     is shampoo running on my face bad | how to wash properly | is it ok to only wash at night
     do shower filters help skin | how often should i shower | is a gentle cleanser enough
-    should i rub or pat with the towel`,
+    should i rub or pat with the towel | is it gross that i dont use face wash
+    shower water or sink water for the face, does it matter
+    my face wash has little beads and leaves me tight, should i change it`,
   moisturiser: `
     do i need moisturiser if im oily | which moisturiser should i buy | gel or cream
     moisturiser feels greasy | can body lotion go on my face | how much cream do i use
@@ -68,7 +72,9 @@ export const ROUTINE_EXAMPLES = {
     can you over moisturise | what does moisturiser even do | why does cream just sit on my face
     can i skip moisturiser | good face cream for winter
     do i need different ones for day and night | moisturiser that isnt shiny | is one pump enough
-    should i moisturise my body too | what should i look for in a moisturiser`,
+    should i moisturise my body too | what should i look for in a moisturiser
+    do i put moisturiser on if im just staying home
+    hate the feeling of cream on my face, alternatives?`,
   skin_type: `
     how do i work out my skin type | am i oily or combination | oily nose but dry cheeks
     dry versus dehydrated | can skin type change | how would i know if my skin is sensitive
@@ -78,7 +84,7 @@ export const ROUTINE_EXAMPLES = {
     some days im oily some days dry, what am i | how can i tell if i have sensitive skin
     what are the skin types | is my skin dry or just dehydrated
     oily in summer dry in winter, which am i | does skin type matter
-    is mens skin different from womens`,
+    is mens skin different from womens | how do people know what their skin type is`,
   results_timeline: `
     how long until i see a difference | three weeks and nothing has changed
     when does this start working | how long should i give a product | is it too early to give up
@@ -92,7 +98,7 @@ export const ROUTINE_EXAMPLES = {
     it worked at first then stopped working | how long to trial something new
     when should i expect changes | two months and still the same | does skincare even work
     how fast will i notice anything | have i hit a plateau
-    do products lose their effect over time`,
+    do products lose their effect over time | how long do i stick with something before calling it`,
   product_choice: `
     is expensive skincare better | cheapest products that work | is cerave a good brand
     can i use my girlfriends products | are mens products different
@@ -109,7 +115,9 @@ export const ROUTINE_EXAMPLES = {
     is it worth paying more | where should i buy skincare | are amazon products fake
     best value brand | do you get what you pay for | how much should a routine cost
     is lumin or tiege hanley worth it | can i trust reviews | student budget, what brands
-    are all in one products any good | is the own label version identical`,
+    are all in one products any good | is the own label version identical
+    is bulldog any good or just marketing | whats the best bang for buck
+    should i just nick my wifes stuff`,
   product_storage: `
     does moisturiser expire | can i use out of date sunscreen | should i keep serum in the fridge
     my cream smells funny | how long does it last once opened | left my products in a hot car
@@ -121,7 +129,7 @@ export const ROUTINE_EXAMPLES = {
     my moisturiser is like 3 yrs old, ok? | is expired stuff harmful
     how do i know it has gone off | cream has split | does heat ruin products
     can i decant into travel bottles | how long does sunscreen keep
-    unopened for three years, still fine`,
+    unopened for three years, still fine | moisturiser was left open all week, is it ruined`,
   optional_products: `
     is toner necessary | are clay masks worth it | what is a serum and do i need one
     do led masks work | is gua sha a scam | should i get a facial | what is an essence
@@ -134,7 +142,8 @@ export const ROUTINE_EXAMPLES = {
     is a face serum necessary or a gimmick | how often can i use a clay mask
     is a pore mask useful | what is the point of essence | should i buy a microcurrent device
     is a professional facial worth it | do i need a separate night serum | what is toner for
-    is rose water spray pointless | is primer a thing for men`,
+    is rose water spray pointless | is primer a thing for men | is a toner just expensive water
+    wife wants me to do sheet masks with her, any benefit`,
   diet_lifestyle: `
     does milk cause pimples | will drinking more water help my skin | whey protein and breakouts
     does stress affect skin | what should i eat for better skin | is vaping bad for my face
@@ -153,7 +162,9 @@ export const ROUTINE_EXAMPLES = {
     does greasy food make skin greasy | does fasting help skin | are eggs bad for acne
     is nofap good for skin | what lifestyle changes help most | do probiotics clear skin
     does sleeping position matter | is gluten linked to spots | will losing weight change my skin
-    does pollution affect skin | is fish oil good for skin | late nights and bad skin`,
+    does pollution affect skin | is fish oil good for skin | late nights and bad skin
+    anyone actually notice a difference quitting booze | do multivitamins do anything for skin
+    i sleep 5 hrs a night, is that why my skin sucks`,
   exercise_sweat: `
     wash my face before or after the gym | sweat makes me break out | spots where my helmet sits
     chlorine ruins my skin | is the sauna good for skin | cant shower after training
@@ -167,22 +178,24 @@ export const ROUTINE_EXAMPLES = {
     do i wash my face before lifting | skin breaks out when i train more
     should i wear sunscreen running | wipe or wash after cardio | gym mats and spots
     cycling helmet strap gives me spots | is steam room good for pores
-    protect skin from pool water | sweaty job in a kitchen`,
+    protect skin from pool water | sweaty job in a kitchen
+    i cycle to work and arrive sweaty, should i rewash`,
   home_remedies: `
     does toothpaste work on spots | lemon juice to lighten marks
-    can i use coconut oil on my face | is tea tree oil any good | honey mask from the kitchen
-    apple cider vinegar as toner | rubbing ice on my face | any natural cures
-    my nan swears by baking soda | tiktok says rub banana peel on it | is aloe from the plant ok
-    does rice water work | olive oil as moisturiser | is witch hazel good | diy mask ideas
-    garlic on a pimple | is beef tallow legit | dunking my face in ice water
-    rubbing alcohol on spots | crushed aspirin paste | my mum says put sudocrem on it
+    can i use coconut oil on my face | honey mask from the kitchen | apple cider vinegar as toner
+    rubbing ice on my face | any natural cures | my nan swears by baking soda
+    tiktok says rub banana peel on it | is aloe from the plant ok | does rice water work
+    olive oil as moisturiser | is witch hazel good | diy mask ideas | garlic on a pimple
+    is beef tallow legit | dunking my face in ice water | rubbing alcohol on spots
+    crushed aspirin paste | my mum says put sudocrem on it
     saw a tiktok about rubbing banana peel on your face
     is honey antibacterial enough to treat spots | can i make my own face mask
     does putting ice on your face do anything | heard apple cider vinegar cures acne
     what is witch hazel for | is yoghurt good on your face | does salt water dry out spots
     can i use hydrogen peroxide on pimples | natural alternatives to products
     does green tea on the face work | is jojoba oil good | does urine or saliva cure spots
-    potato slices for marks | is rosehip oil any good | can i put hand sanitiser on a zit`,
+    potato slices for marks | is rosehip oil any good | can i put hand sanitiser on a zit
+    my barber says put lemon on the dark bits | is plain aloe gel enough as a moisturiser`,
   shaving_technique: `
     how do i shave properly | with or against the grain | electric or blade
     how often do i swap my razor | shave before or after showering | i always nick my chin
@@ -197,7 +210,9 @@ export const ROUTINE_EXAMPLES = {
     morning or night shave | how to map hair growth | is a shaving brush worth it
     can i use conditioner to shave | how do i shave my adams apple
     thick stubble blunts every blade | which shaving soap is least drying
-    should i exfoliate before a shave | do i shave every day or every other`,
+    should i exfoliate before a shave | do i shave every day or every other
+    why do i still have a shadow right after shaving | is it bad to shave with no cream
+    thinking of switching to electric, pros and cons`,
   razor_bumps: `
     bumps on my neck after shaving | hairs keep growing into my skin
     curly beard hair gives me ingrowns | how do i get a trapped hair out
@@ -210,7 +225,8 @@ export const ROUTINE_EXAMPLES = {
     get these painful little bumps on my throat from shaving | how do black men avoid shave bumps
     hairs grow inwards on my neck | how to free an ingrown | lumps with a hair inside
     ingrown hairs in my beard | coarse curly hair and bumps under my chin
-    ingrowns after manscaping | what clears shaving bumps fast | does waxing cause fewer ingrowns`,
+    ingrowns after manscaping | what clears shaving bumps fast | does waxing cause fewer ingrowns
+    army makes me shave daily and my neck is a bumpy mess`,
   razor_burn: `
     my neck is on fire after a shave | red and sore every time i shave
     how to soothe shaving rash | face stings for hours after the razor
@@ -221,7 +237,8 @@ export const ROUTINE_EXAMPLES = {
     why does my face burn after i shave | is aftershave actually needed
     which aftershave wont sting | balm or splash after shaving | what goes on my face post shave
     why does aftershave burn | skin hates me every time i shave | does alum help irritation
-    blotchy neck after the razor | aftershave for sensitive skin`,
+    blotchy neck after the razor | aftershave for sensitive skin
+    face is red and angry for hours after a shave`,
   beard_care: `
     my beard is so itchy | do i need beard oil | flakes falling out of my beard
     how do i moisturise under facial hair | beard feels wiry | can i shampoo my beard
@@ -235,7 +252,8 @@ export const ROUTINE_EXAMPLES = {
     any point in beard conditioner | how do i care for the skin below my beard
     do i moisturise with a beard | what does beard oil actually do | beard is dry and brittle
     how to keep a beard clean | skincare with a full beard | does trimming help it grow
-    can i use hair conditioner on my beard | moustache area is flaky`,
+    can i use hair conditioner on my beard | moustache area is flaky
+    my beard hides a load of dead skin, gross. fix? | is it ok to never wash a beard`,
   bald_scalp: `
     just shaved my head, what now | my bald head is shiny | do i put sunscreen on my scalp
     what do bald guys wash their head with | dry skin on my dome
@@ -248,5 +266,6 @@ export const ROUTINE_EXAMPLES = {
     shaved head guy here, what do i put on it | does a bald head need moisturiser
     is my scalp like the rest of my skin | do i use face wash on my bald head
     how to make my head less shiny | sun protection for a receding hairline
-    oily scalp with no hair | can retinol go on my scalp | newly bald, what routine`,
+    oily scalp with no hair | can retinol go on my scalp | newly bald, what routine
+    started shaving my head, do i need special products`,
 };

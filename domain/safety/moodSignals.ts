@@ -1,0 +1,62 @@
+/** Phrase lists for distress and thoughts of self-harm. */
+export const MOOD_SIGNALS = {
+  suicidalIntent: `suicid*, kms, unaliv*, sewer ?slide,
+    (kill|killing|off|offing|top|topping|hang|hanging|end|ending|shoot|shooting|rope) myself,
+    (end|ending|ended) (it all|my life|everything|things(?! with\\b)),
+    end it (tonight|today|soon|for good), (take|taking|took) my (own )?life,
+    (want to|going to|about|of|just|might) end(ing)? it(?! (with|there)\\b),
+    jump* (off|in front of) a, (tempted|urge|plan*|going) to overdose, (ways?|how) to die(?! my\\b),
+    (think*|thought*) (about|of) (\\w+ )?(driving|crashing|jumping|stepping|walking)
+    (\\w+ ){0,2}(into|off|in front),
+    (take|taking|swallow*) (all|every one|a bottle|the whole) (of )?(my |the )?(meds|medication|
+    pills|tablets)(?! (with|at|in|before)\\b),
+    (pills|tablets|rope) (\\w+ )?(lined up|saved up|stockpiled), checking out for good,
+    (written|wrote) (a|my) (goodbye )?note, (say|said|saying) my goodbyes`,
+  selfInjury: `self ?harm*, (harm|harming) myself, (cut*|slit*) my wrists?,
+    (want to|urges? to|(think*|thought*) (of|about)|feel like|going to|might|tempted to)
+    (hurt|hurting|cut|cutting|burn|burning) myself, (been|started|keep) hurting myself,
+    (cut*|hurt*|burn*) myself (on purpose|deliberately|to cope|to feel),
+    hurt myself (because|over|again), (do|doing) something stupid to myself,
+    (been|started|start|im) (cutting|burning myself|harming)( (again|because|my (arm|leg|thigh)s?)|$)`,
+  deathWish: `(want*|ready|deserve|like|going) to (just )?(die(?! my\\b)|be dead),
+    wish* (\\w+ ){0,4}(dead|die|died|death|gone forever|never (been )?born|could (disappear|vanish)),
+    wish* i (wasnt|werent) (born|alive|here), (wish|rather) i didnt exist, rather be dead,
+    (wish*|hop(e|ing)|pray*) (\\w+ ){0,3}(wouldnt|didnt|dont|wont|never) wake up,
+    (never|not) wak(e|ing) up(?! (with|early|in|on)\\b), sleep (forever|and not wake),
+    (dont|no longer) want to (exist|wake up|be (alive|here|around))(?! (with|to|early)\\b),
+    (dont|doubt|no longer) (\\w+ ){0,3}want to (live|be alive|be here)(?! (with|in)\\b),
+    dont want to (live|be alive) with (this face|myself), dont care if i (die|live),
+    (rather|prefer to|want to|wish i could) (just )?not (exist|be (here|alive|around)),
+    (want to|going to) (just )?(disappear|stop existing), disappear (forever|for good),
+    (wasnt|werent|not|not be|not being) (here|around|alive) any ?more, not (being|be) alive,
+    (dark|intrusive) thoughts, (think*|thoughts?) (about|of) (death|dying)(?! my\\b),
+    feel like dying, hate being alive, (shouldnt|dont deserve to) (live|be alive|exist|be here),
+    (easier|simpler) (if i|to) (just )?(died|die|was dead|wasnt here|not be here)`,
+  hopelessness: `better off (dead|gone|without me|not (here|around|alive|existing|living|being)),
+    better (off )?if (i|im) (was |were |wasnt |werent |just )?(gone|dead|died|not here|here|around|
+    disappeared), (no ?one|nobody) would (miss me|care if|notice if), (im|feel) (a|like a) burden,
+    (dont|no longer) want to (go on|carry on|keep going)(?! (with|using|\\w+ing|a|the|accutane)\\b),
+    (no|any|the) (point|reason) (in |of |to )?(living|live|life|being (alive|here)|going on|
+    carrying on), (dont|cant) see (a|the|any) (point|reason) (in |of |to )?(anything|any ?more),
+    worth living, (will|nothing|nothing left) to live, life (isnt|doesnt (feel|seem)) worth,
+    life (is|feels) (pointless|meaningless|over), (had enough of|finished with) (life|living),
+    cant (go on|keep going|carry on)( (any ?more|like this)|(?! \\w)),
+    dont (think|know if|know how) i can (go on|keep going|carry on), no way out,
+    (carry on|keep|go on|continue|stop|bother) (living|existing|being alive)(?! (with|in)\\b),
+    (give|given|giving) up on (life|everything|myself), theres no (hope|future) for me,
+    (dont|cant) see myself (being )?(here|alive|around|making it|living|surviving),
+    (dont|not|wont|doubt) (\\w+ ){0,4}(be|stick|stay) (around|here|alive) (much longer|any ?more|
+    for long|next \\w+)`,
+  living: `(?<!(shelf|social|love|sex|daily|real|dating|work|whole|battery) )life(?! (hack|saver|
+    style|chang*)\\b), (living|live)(?! (in|with|near|at|on|somewhere|by)\\b), alive,
+    exist(ing|ence)?, it all, being here, be here`,
+  despair: `no (reason|point|will), (whats|what is) the point, pointless, to (end|be over|stop),
+    (tired|sick|had enough) of, (dont|no longer) want, done with, (not|isnt) worth,
+    (give|giving|given) up on, cant (face|bear|handle|take)`,
+  cuttingSelf: `(cut|cutting) myself`,
+  distress: `depress*, hate (myself|my life),
+    (cant|dont|wont|stopped|avoid*|scared to|ashamed to) ~ (leav* (the|my) (house|room|flat)|
+    going out(side)?|seeing (people|friends)),
+    (ruin*|destroy*|wreck*) my (life|mental health|self esteem), cry(ing)?, panic attacks?,
+    hopeless, worthless, mental health`,
+} as const;
