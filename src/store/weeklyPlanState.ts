@@ -28,8 +28,9 @@ export function getCurrentPlan(
 /** The window excludes the days before an accepted change, so no evidence is acted on twice. */
 export function getEvidenceStartDate(plan: WeeklyPlan | null, today: LocalDate): LocalDate {
   const windowStartDate = addDays(today, 1 - PLAN_WINDOW_DAYS);
-  return plan?.lastChangeDate && plan.lastChangeDate >= windowStartDate
-    ? addDays(plan.lastChangeDate, 1)
+  const changeDate = plan?.lastChangeDate;
+  return changeDate && changeDate >= windowStartDate && changeDate <= today
+    ? addDays(changeDate, 1)
     : windowStartDate;
 }
 
