@@ -47,11 +47,17 @@ function copyProject() {
 }
 
 function runExpo(directory: string, commandArguments: string[], entry = 'expo/bin/cli') {
-  const { GOOGLE_SERVICE_INFO_PLIST, GOOGLE_SERVICES_JSON, ...inheritedEnv } = process.env;
   return spawnSync(process.execPath, [require.resolve(entry), ...commandArguments], {
     cwd: directory,
     encoding: 'utf8',
-    env: { ...inheritedEnv, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      ...process.env,
+      GOOGLE_SERVICE_INFO_PLIST: undefined,
+      GOOGLE_SERVICES_JSON: undefined,
+      CI: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+    },
   });
 }
 

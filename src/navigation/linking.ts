@@ -16,7 +16,8 @@ type Navigation = NavigationContainerRefWithCurrent<RootParamList>;
 
 /** A runner keeps the date on which it opened, so one left open since yesterday is replaced. */
 function openNewRunner(navigation: Navigation, period: Period): void {
-  const otherRoutes = navigation.getRootState().routes.filter(({ name }) => name !== 'Runner');
+  const routes = navigation.getRootState()?.routes ?? [];
+  const otherRoutes = routes.filter(({ name }) => name !== 'Runner');
   navigation.resetRoot({
     index: otherRoutes.length,
     routes: [...otherRoutes, { name: 'Runner', params: { period } }],
