@@ -1,5 +1,5 @@
 /** Maps a misspelt or abbreviated word to its standard spelling. */
-export type Corrections = ReadonlyMap<string, string>;
+type Corrections = ReadonlyMap<string, string>;
 
 const SHORTHAND: Corrections = new Map(
   Object.entries({

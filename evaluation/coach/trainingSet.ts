@@ -4,7 +4,7 @@ import { normalizeQuestion } from '../../functions/src/coach/classifier/normaliz
 import { listExampleMessages } from '../../functions/src/coach/examples/examples';
 import { TOPIC_IDS, type TopicId } from '../../functions/src/coach/knowledge/topic';
 
-export interface TrainingExample {
+interface TrainingExample {
   topicId: TopicId;
   /** Normalised, as the encoder receives it. */
   text: string;

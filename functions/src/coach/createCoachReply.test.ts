@@ -48,6 +48,8 @@ describe('topic selection', () => {
     ["What's in my evening routine?", 'my_routine'],
     ['When will niacinamide start working?', 'results_timeline'],
     ['Why does my skin feel tight?', 'dryness'],
+    ['Why does my routine include adapalene?', 'my_routine'],
+    ['can i add glycolic acid to my routine', 'combining_actives'],
     ['wats niacinimide 4', 'niacinamide'],
     ['can i use salicilic with my retinol', 'combining_actives'],
     [

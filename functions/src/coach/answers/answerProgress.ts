@@ -32,7 +32,7 @@ function describeLevel({ progress }: CoachRequest): string {
 function describeCheckIns({ checkIns, today }: CoachRequest): string {
   const recent = checkIns.filter(({ date }) => countDaysBetween(date, today) < RECENT_DAY_COUNT);
   if (recent.length === 0)
-    return 'You have no check-ins from the last week, so add one from Today.';
+    return 'You have no check-ins from the last week, so add one from the Today tab.';
   const meanFeel = recent.reduce((sum, { feelScore }) => sum + feelScore, 0) / recent.length;
   const summary = `Your skin felt ${Number(meanFeel.toFixed(1))} out of 5 on average, over ${formatCount(recent.length, 'check-in')} in the last week.`;
   const [top] = CHECK_IN_TAGS.map((tag) => ({

@@ -16,6 +16,7 @@ import { getTreatmentsNote } from './profileNote';
 import type { CoachRequest, Question } from './question';
 import { fitReply } from './replyText';
 import {
+  describeAbsence,
   formatPick,
   formatSchedule,
   getPeriodName,
@@ -52,7 +53,7 @@ function describeActive(request: CoachRequest, activeId: ActiveId): string {
   const { routines, profile } = request;
   const { name, helpsWith } = ACTIVES[activeId];
   if (!listRoutineActives(routines).includes(activeId)) {
-    return `${capitalizeText(name)} isn't in your routine. ${getTreatmentsNote(routines)}`;
+    return `${describeAbsence(name)} ${getTreatmentsNote(routines)}`;
   }
   const concerns = helpsWith.filter((concern) => profile.concerns.includes(concern));
   const purpose =
@@ -62,7 +63,7 @@ function describeActive(request: CoachRequest, activeId: ActiveId): string {
   const pick = formatPick(request, (step) => step.activeIngredientId === activeId);
   return fitReply(
     `You use ${name} ${formatSchedule(routines, activeId)}, ${purpose}.`,
-    `${describeActiveResults(activeId, 'it')} Today shows whether it is due.`,
+    describeActiveResults(activeId),
     pick ? `Your pick is ${pick}.` : '',
   );
 }
@@ -73,7 +74,7 @@ function describeStep(request: CoachRequest, stepType: StepType): string {
   const periods = PERIODS.filter((period) =>
     request.routines[period].some((step) => step.stepType === stepType),
   );
-  if (periods.length === 0) return `${capitalizeText(stepType)} isn't in your routine.`;
+  if (periods.length === 0) return describeAbsence(stepType);
   return fitReply(
     `You use ${stepType} in the ${formatList(periods.map(getPeriodName))}${pick ? `, and your pick is ${pick}` : ''}.`,
     STEP_PURPOSES[stepType],
@@ -116,7 +117,7 @@ export function answerRoutine(request: CoachRequest, question: Question): string
   );
   return fitReply(
     overview,
-    `Go in that order.${hasRestDays ? ' Today shows whether your treatment is due.' : ''}`,
+    `Go in that order.${hasRestDays ? ' The Today tab shows whether your treatment is due.' : ''}`,
     '',
   );
 }

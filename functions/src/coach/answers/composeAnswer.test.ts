@@ -133,6 +133,10 @@ describe('answers from user data', () => {
     );
   });
 
+  it('uses a plural verb for peptides', () => {
+    expect(getAnswer('my_routine', 'Why are peptides in my routine?')).toMatch(/^Peptides aren't/);
+  });
+
   it('says when there is no scan', () => {
     expect(getAnswer('my_scan', 'what was my score')).toMatch(/^You haven't done a skin scan yet/);
   });

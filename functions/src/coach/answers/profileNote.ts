@@ -3,11 +3,11 @@ import type { Concern, FacialHair, SkinAnswers, SkinType } from '@domain/profile
 import { ACTIVES, isStrongActive, type ActiveId } from '@domain/routine/actives';
 import type { RoutinePlans } from '@domain/routine/routine';
 import { isMarkProne } from '@domain/routine/skinTraits';
-import { capitalizeText } from '@domain/text/phrases';
 
 import type { ProfileNoteSource } from '../knowledge/topic';
 import type { CoachRequest } from './question';
 import {
+  describeAbsence,
   formatActiveNames,
   formatPick,
   formatScheduledActives,
@@ -56,7 +56,7 @@ export function getActiveNote(
   if (routineActiveIds.includes(activeId)) {
     return `Your routine has ${formatScheduledActives(routines, [activeId])}.`;
   }
-  const absence = `${capitalizeText(name)} isn't in your routine.`;
+  const absence = describeAbsence(name);
   const strongActiveIds = routineActiveIds.filter(isStrongActive);
   return isStrongActive(activeId) && strongActiveIds.length > 0
     ? `${absence} You use ${formatActiveNames(strongActiveIds)}, and one strong treatment is enough.`

@@ -8,7 +8,7 @@ import {
   type RoutinePlans,
   type StepPlan,
 } from '@domain/routine/routine';
-import { formatList } from '@domain/text/phrases';
+import { capitalizeText, formatList } from '@domain/text/phrases';
 
 import type { CoachRequest } from './question';
 
@@ -23,6 +23,11 @@ export function getStepName(step: StepPlan): string {
 export function listRoutineActives(routines: RoutinePlans): ActiveId[] {
   const activeIds = [...routines.AM, ...routines.PM].map((step) => step.activeIngredientId);
   return [...new Set(activeIds)].filter((activeId) => activeId !== null);
+}
+
+export function describeAbsence(name: string): string {
+  const verb = name === ACTIVES.peptides.name ? "aren't" : "isn't";
+  return `${capitalizeText(name)} ${verb} in your routine.`;
 }
 
 export function formatActiveNames(activeIds: readonly ActiveId[]): string {

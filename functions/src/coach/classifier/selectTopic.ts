@@ -3,7 +3,7 @@ import { CUE_WEIGHTS } from '../lexicon/scoreCues';
 import { hasSkincareWord } from '../lexicon/skincareWords';
 import { rankTopics, type RankedTopic } from './rankTopics';
 
-export type TopicSelection =
+type TopicSelection =
   | { kind: 'topic' | 'followUp'; topicId: SkincareTopicId }
   | { kind: 'unsure'; closestTopicIds: SkincareTopicId[] }
   | { kind: 'offTopic' };

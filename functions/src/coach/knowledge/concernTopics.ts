@@ -233,6 +233,10 @@ export const CONCERN_TOPICS = {
     why: 'Stinging means something is getting through a weakened barrier, often from too much treatment, scrubbing or fragrance. It is not a sign that a product is working.',
     details: [
       [
+        'itchy skin, skin (is |feels )?itchy, stop (the )?itch*',
+        'Hold a cool, damp cloth on it, then moisturise, and try not to scratch. Itch usually means dry or irritated skin.',
+      ],
+      [
         'patch test*, test ~ (product|first)',
         'To patch test, put a little on your inner arm twice a day for 7 to 10 days. If nothing reddens or itches, try it on your face.',
       ],

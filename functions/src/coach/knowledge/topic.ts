@@ -60,7 +60,6 @@ export const TOPIC_IDS = [...GENERAL_TOPIC_IDS, ...USER_DATA_TOPIC_IDS, 'off_top
 export const QUESTION_TYPES = ['how', 'when', 'howOften', 'which', 'why'] as const;
 
 export type GeneralTopicId = (typeof GENERAL_TOPIC_IDS)[number];
-export type UserDataTopicId = (typeof USER_DATA_TOPIC_IDS)[number];
 export type TopicId = (typeof TOPIC_IDS)[number];
 export type SkincareTopicId = Exclude<TopicId, 'off_topic'>;
 export type QuestionType = (typeof QUESTION_TYPES)[number];

@@ -27,6 +27,7 @@ export const PRODUCT_CUES = {
       microbeads?, exfoliators?`,
   },
   combining_actives: {
+    overriding: `(can|could|safe to|ok to|okay to) (i )?add (a |an |some )?(retin*|adapalene|benzoyl|\\w+ acid|glycolic|vitamin c|niacinamide|peptides)`,
     decisive:
       'skin cycling, (shouldnt|not|never|cant|dont) (i |you |be )?(mix*|combin(e|ed)|use together|go together)',
     pairs: [
