@@ -28,7 +28,9 @@ async function launchOnTimeline(photoCount: number) {
 }
 
 function getToggleValue() {
-  return screen.getByLabelText('Save as progress photo').props.value;
+  // The native switch takes `value` on iOS and `on` on Android.
+  const { value, on } = screen.getByLabelText('Save as progress photo').props;
+  return value ?? on;
 }
 
 test('a saved photo displays offline after a restart', async () => {
