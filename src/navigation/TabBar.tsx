@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -6,7 +7,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useTabBarClearance } from '@/hooks/useTabBarClearance';
-import { createThemedStyles, RADIUS, SPACING, TAB_BAR_HEIGHT } from '@/theme';
+import { createThemedStyles, RADIUS, SPACING, TAB_BAR_HEIGHT, useTheme } from '@/theme';
 
 import type { TabParamList } from './routes';
 
@@ -20,39 +21,48 @@ const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconNa
 /** Floats over the content. A tab screen pads its bottom by useTabBarClearance. */
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  const { colors } = useTheme();
   const bottom = useTabBarClearance() - TAB_BAR_HEIGHT;
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      {state.routes.map(({ key, name }, index) => {
-        const isActive = index === state.index;
-        const color = isActive ? 'text' : 'textSecondary';
-        return (
-          <Touchable
-            key={key}
-            role="tab"
-            accessibilityLabel={name}
-            aria-selected={isActive}
-            pressedScale={0.94}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
-          >
-            <Icon
-              name={TAB_ICONS[name as keyof TabParamList][isActive ? 'active' : 'inactive']}
-              size={22}
-              color={color}
-            />
-            <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1.1}>
-              {name}
-            </Text>
-            {isActive && <View style={styles.dot} />}
-          </Touchable>
-        );
-      })}
-    </View>
+    <>
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.6]}
+        style={[styles.fade, { height: bottom + TAB_BAR_HEIGHT }]}
+      />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {state.routes.map(({ key, name }, index) => {
+          const isActive = index === state.index;
+          const color = isActive ? 'text' : 'textSecondary';
+          return (
+            <Touchable
+              key={key}
+              role="tab"
+              accessibilityLabel={name}
+              aria-selected={isActive}
+              pressedScale={0.94}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <Icon
+                name={TAB_ICONS[name as keyof TabParamList][isActive ? 'active' : 'inactive']}
+                size={22}
+                color={color}
+              />
+              <Text variant="captionStrong" color={color} maxFontSizeMultiplier={1.1}>
+                {name}
+              </Text>
+              {isActive && <View style={styles.dot} />}
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
+  fade: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   bar: {
     position: 'absolute',
     left: SPACING.lg,
