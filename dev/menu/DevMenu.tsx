@@ -11,9 +11,10 @@ import { ListGroup, ListRow, Toggle } from '@/components/List';
 import { Screen } from '@/components/Screen';
 import { Row } from '@/components/Stack';
 import { openDatabase } from '@/store/database';
+import { KEY_PREFIX } from '@/store/persistence/entryStorage';
 
 import { seedSkinScans } from '../seed/seedScans';
-import { seedHistory, seedUser } from '../seed/seedUser';
+import { seedUser } from '../seed/seedUser';
 import type { DevServices } from './devServices';
 import { overrides } from './overrides';
 
@@ -23,12 +24,11 @@ const SWITCHES = [
   { flag: 'areNotificationsDenied', label: 'Notifications denied' },
 ] as const;
 
-/** Adds history to the stored profile, or to a sample profile when there is none. */
+/** Moves the quiz `dayCount` days into the past, with the same answers, and logs the days since. */
 async function seedDays(services: DevServices, dayCount: number): Promise<void> {
-  let database = await openDatabase(services);
-  if (database.profile.regimen.getState())
-    await seedHistory(database, getRoutineDate(services.clock.getNow()), dayCount);
-  else database = await seedUser(services, { historyDays: dayCount });
+  const profile = (await openDatabase(services)).profile.regimen.getState()?.profile;
+  await services.storage.multiRemove([`${KEY_PREFIX}regimen`, `${KEY_PREFIX}regimenCopy`]);
+  const database = await seedUser(services, { profile, historyDays: dayCount });
   await seedSkinScans(services, database, dayCount);
 }
 
