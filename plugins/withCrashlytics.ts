@@ -113,11 +113,12 @@ const withGradleClasspath: ConfigPlugin = (config) =>
     ),
   );
 
+/** Expo applies the Google services plugin, which must precede that of Crashlytics. */
 const withGradlePlugin: ConfigPlugin = (config) =>
   withAppBuildGradle(config, (mod) =>
     insertAfterLine(
       mod,
-      'apply plugin: "com.facebook.react"',
+      'com.google.gms.google-services',
       'apply plugin: "com.google.firebase.crashlytics"',
     ),
   );
