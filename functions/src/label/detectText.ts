@@ -23,6 +23,8 @@ const MIN_TEXT_PROBABILITY = 0.3;
 // In pixels of the detector's input. It leaves holes in lines of larger type.
 const MAX_RELIABLE_LINE_HEIGHT = 30;
 const IDEAL_LINE_HEIGHT = 20;
+
+const MIN_RETAINED_WIDTH_SHARE = 0.85;
 const MIN_PARAGRAPH_LINE_ASPECT_RATIO = 5;
 
 function roundSideLength(length: number): number {
@@ -51,13 +53,17 @@ async function detectAtScale(
   return { lines: fitHeightsToSpacing(lines), levelingAngle: getLevelingAngle(getTextAngle(mask)) };
 }
 
-/** Returns the lower quartile of the heights of the long lines, or 0 when there is none. */
-function getSmallPrintHeight(lines: TextLine[]): number {
+/** Returns the median height of the long lines, or 0 when there is none. */
+function getTypicalLineHeight(lines: TextLine[]): number {
   const heights = lines
     .filter((line) => getLineWidth(line) >= MIN_PARAGRAPH_LINE_ASPECT_RATIO * line.height)
     .map(({ height }) => height)
     .sort((a, b) => a - b);
-  return heights[Math.floor(heights.length / 4)] ?? 0;
+  return heights[Math.floor(heights.length / 2)] ?? 0;
+}
+
+function getTotalWidth({ lines }: Detection): number {
+  return lines.reduce((sum, line) => sum + getLineWidth(line), 0);
 }
 
 /** Finds the text lines of `image`. A close-up gets a second, cheaper pass at a smaller scale. */
@@ -68,8 +74,11 @@ export async function detectText(models: OcrModels, image: GrayImage): Promise<D
     Math.sqrt(MAX_PIXEL_COUNT / (image.width * image.height)),
   );
   const detection = await detectAtScale(models, image, scale);
-  const lineHeight = getSmallPrintHeight(detection.lines);
+  const lineHeight = getTypicalLineHeight(detection.lines);
   if (detection.levelingAngle !== 0 || lineHeight * scale <= MAX_RELIABLE_LINE_HEIGHT)
     return detection;
-  return detectAtScale(models, image, IDEAL_LINE_HEIGHT / lineHeight);
+  const smallerDetection = await detectAtScale(models, image, IDEAL_LINE_HEIGHT / lineHeight);
+  const keepsSmallPrint =
+    getTotalWidth(smallerDetection) >= MIN_RETAINED_WIDTH_SHARE * getTotalWidth(detection);
+  return keepsSmallPrint ? smallerDetection : detection;
 }

@@ -46,6 +46,11 @@ describe('traceTextLines', () => {
     expect(lines.map((line) => getCenterY(line, 150))).toEqual([50, 62]);
   });
 
+  test('follows a line from its faint start', () => {
+    const [line] = traceMask((x, y) => Math.abs(y - 50.5) < (x < 20 ? 1 : 3));
+    expect(line.centerPoints.at(-1).x).toBeGreaterThan(150);
+  });
+
   test('ignores a speck', () => {
     expect(traceMask((x, y) => isNear(x, 50) && isNear(y, 50))).toEqual([]);
   });

@@ -26,6 +26,8 @@ const MIN_BRIDGE_THICKNESS = 1.9;
 
 // In pixels of the mask.
 const MIN_THICKNESS = 2;
+/** A thinner trace is the faint start of a line, which a thicker run continues. */
+const MIN_ESTABLISHED_THICKNESS = 3;
 const THICKNESS_WINDOW = 20;
 
 function findRuns({ pixels, width, height }: GrayImage, x: number): Run[] {
@@ -50,7 +52,8 @@ function getMean(values: number[]): number {
 /** Appends `run` to the longest of `traces`, unless it bridges two text lines. */
 function extendTraces(traces: Trace[], run: Run): void {
   const establishedTraces = traces.filter(
-    ({ runs, thickness }) => runs.length > MIN_ESTABLISHED_WIDTH * thickness,
+    ({ runs, thickness }) =>
+      thickness >= MIN_ESTABLISHED_THICKNESS && runs.length > MIN_ESTABLISHED_WIDTH * thickness,
   );
   const longestTrace = traces.reduce((a, b) => (b.runs.length > a.runs.length ? b : a));
   const isBridge =
