@@ -80,11 +80,14 @@ export type VisibleConcern = z.infer<typeof visibleConcernSchema>;
 export type SkinAnalysis = z.infer<typeof skinAnalysisSchema>;
 export type ScanSummary = z.infer<typeof scanSummarySchema>;
 
-/** The largest change of each score between two scans that is reported as "about the same". */
+/**
+ * The largest change of each score between two scans that is reported as "about the same".
+ * It covers 95% of the differences between two photos of one person (docs/skin-scan.md).
+ */
 export const SCORE_NOISE: SkinScores = {
   overall: 5,
   hydration: 8,
-  texture: 8,
-  clarity: 8,
-  evenness: 8,
+  texture: 6,
+  clarity: 6,
+  evenness: 7,
 };

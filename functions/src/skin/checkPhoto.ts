@@ -27,7 +27,7 @@ const LEVEL_NOSE_POSITION = 0.55;
 /** An 8-bit green value, which the brightest 2% of the eye pixels must reach. */
 const MIN_EYE_BRIGHTNESS = 75;
 const SHARPNESS_SIGMA = 1.5;
-const MIN_SHARPNESS = 2.5;
+const MIN_SHARPNESS = 2.6;
 
 /** The position of the nose tip along `axis`: 0 at landmark `startIndex` and 1 at `endIndex`. */
 function getNosePosition(
