@@ -19,9 +19,10 @@ export function createFakeMediaStore(network: Network): FakeMediaStore {
   return {
     remotePhotos,
     cachedUris,
-    async upload(uri, { isProgressPhoto }) {
+    async upload(uri, { isProgressPhoto, onReference }) {
       await requireOnline(network);
       const photoRef = `media/${++uploadCount}`;
+      await onReference?.(photoRef);
       remotePhotos.set(photoRef, { uri, isProgressPhoto });
       if (isProgressPhoto) cachedUris.set(photoRef, uri);
       return photoRef;

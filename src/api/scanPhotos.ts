@@ -1,5 +1,3 @@
-import { ApiError } from '@domain/contracts/common';
-
 import type { SkinScanKey } from '@/navigation/routes';
 import type { Services } from '@/services/Services';
 import type { Database } from '@/store/database';
@@ -46,9 +44,17 @@ export async function discardUpload(
   await deleteScanPhoto(context, key, photoRef).catch(() => undefined);
 }
 
+/** The references of the uploads in progress, which recovery must not delete. */
+const activePhotoRefs = new Set<string>();
+
+export function isUploadActive(photoRef: string): boolean {
+  return activePhotoRefs.has(photoRef);
+}
+
 /**
- * Uploads the JPEG at `uri`, records it on the scan and resolves to its reference. An upload that
- * finishes after its timeout, or that cannot be recorded, is deleted again.
+ * Uploads the JPEG at `uri` and resolves to its reference. The reference is recorded on the scan
+ * before the upload and confirmed after it, so an upload that fails, times out or is interrupted
+ * is deleted again.
  */
 export async function uploadScanPhoto(
   context: ScanPhotoContext,
@@ -57,17 +63,33 @@ export async function uploadScanPhoto(
   { isProgressPhoto }: { isProgressPhoto: boolean },
 ): Promise<string> {
   const { database, mediaStore, network } = context;
-  const photoRef = await runRemoteOperation(network, PHOTO_TRANSFER_TIMEOUT_MS, async (signal) => {
-    const uploadedRef = await mediaStore.upload(uri, { isProgressPhoto });
-    if (!signal.aborted) return uploadedRef;
-    await discardUpload(context, key, uploadedRef);
-    throw new ApiError('timeout');
-  });
-  try {
-    await updateSkinScan(database, key, () => ({ photoRef, isProgressPhoto }));
-  } catch (error) {
-    void discardUpload(context, key, photoRef);
-    throw error;
+  let recordedRef = '';
+
+  async function recordReference(photoRef: string): Promise<void> {
+    recordedRef = photoRef;
+    activePhotoRefs.add(photoRef);
+    await updateSkinScan(database, key, () => ({ photoRef, isProgressPhoto: false }));
   }
-  return photoRef;
+
+  try {
+    const photoRef = await runRemoteOperation(
+      network,
+      PHOTO_TRANSFER_TIMEOUT_MS,
+      async (signal) => {
+        const uploadedRef = await mediaStore.upload(uri, {
+          isProgressPhoto,
+          onReference: recordReference,
+        });
+        if (signal.aborted) await discardUpload(context, key, uploadedRef);
+        return uploadedRef;
+      },
+    );
+    await updateSkinScan(database, key, () => ({ photoRef, isProgressPhoto }));
+    return photoRef;
+  } catch (error) {
+    if (recordedRef) void discardUpload(context, key, recordedRef);
+    throw error;
+  } finally {
+    activePhotoRefs.delete(recordedRef);
+  }
 }

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { discardUpload, type ScanPhotoContext } from '@/api/scanPhotos';
+import { discardUpload, isUploadActive, type ScanPhotoContext } from '@/api/scanPhotos';
 import { useScanPhotoContext } from '@/api/useScanPhotos';
 import { useServices } from '@/providers/services';
 import type { Database } from '@/store/database';
@@ -26,7 +26,12 @@ async function settleInterruptedScans(database: Database): Promise<void> {
 
 async function deleteLeftoverUploads(context: ScanPhotoContext): Promise<void> {
   for (const scan of await loadRecentScans(context.database)) {
-    if (scan.photoRef && !scan.isProgressPhoto && scan.status !== 'pending') {
+    if (
+      scan.photoRef &&
+      !scan.isProgressPhoto &&
+      scan.status !== 'pending' &&
+      !isUploadActive(scan.photoRef)
+    ) {
       await discardUpload(context, getSkinScanKey(scan), scan.photoRef);
     }
   }

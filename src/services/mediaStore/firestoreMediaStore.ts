@@ -6,7 +6,7 @@ import { ApiError, MAX_IMAGE_BYTES } from '@domain/contracts/common';
 import type { Backend } from '../backend/Backend';
 import type { FirebaseClient } from '../firebase/firebaseClient';
 import { hasErrorCode, throwApiError } from '../firebase/firebaseErrors';
-import type { MediaStore } from './MediaStore';
+import type { MediaStore, UploadOptions } from './MediaStore';
 import type { PhotoFiles } from './PhotoFiles';
 
 interface MediaStoreDependencies {
@@ -37,7 +37,10 @@ export function createFirestoreMediaStore({
   // Incremented by clearCache, so that a transfer that finishes afterwards writes no file.
   let cacheGeneration = 0;
 
-  async function uploadPhoto(uri: string, isProgressPhoto: boolean): Promise<string> {
+  async function uploadPhoto(
+    uri: string,
+    { isProgressPhoto, onReference }: UploadOptions,
+  ): Promise<string> {
     const startGeneration = cacheGeneration;
     const bytes = await files.readBytes(uri);
     if (bytes.length === 0 || bytes.length > MAX_IMAGE_BYTES) {
@@ -46,6 +49,7 @@ export function createFirestoreMediaStore({
     }
     const photo = doc(collection(firestore, `users/${await backend.signIn()}/media`));
     const expiresAt = isProgressPhoto ? null : await getUploadExpiry(auth);
+    await onReference?.(photo.path);
     try {
       await setDoc(photo, { bytes: Bytes.fromUint8Array(bytes), isProgressPhoto, expiresAt });
     } catch (error) {
@@ -78,7 +82,7 @@ export function createFirestoreMediaStore({
   }
 
   return {
-    upload: (uri, { isProgressPhoto }) => uploadPhoto(uri, isProgressPhoto).catch(throwApiError),
+    upload: (uri, options) => uploadPhoto(uri, options).catch(throwApiError),
     get: (photoRef) => getPhotoUri(photoRef).catch(throwApiError),
     delete: (photoRef) => deletePhoto(photoRef).catch(throwApiError),
     clearCache() {
