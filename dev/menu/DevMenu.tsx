@@ -7,9 +7,10 @@ import { getRoutineDate } from '@domain/time/zonedTime';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { ScreenHeading, Section } from '@/components/Heading';
-import { ListGroup, ListRow, Toggle } from '@/components/List';
+import { ListGroup, ListRow } from '@/components/List';
 import { Screen } from '@/components/Screen';
 import { Row } from '@/components/Stack';
+import { Toggle } from '@/components/Toggle';
 import { openDatabase } from '@/store/database';
 import { KEY_PREFIX } from '@/store/persistence/entryStorage';
 

@@ -1,3 +1,4 @@
+import { formatLink } from '../links/links';
 import { TRIAL_REMINDER_LEAD_DAYS, type Entitlement } from '../entitlement/entitlement';
 import { listRequiredSteps } from '../progress/dailyRoutine';
 import { listCompletedPeriods, type MonthSummaries } from '../progress/monthSummary';
@@ -67,7 +68,7 @@ function planDay(
         epochMs: getDeliveryEpochMs(date, times[period], timeZone),
         content: {
           ...getReminderText({ period, isTreatmentDay, openStreak, missedDayCount }),
-          url: `basin://routine/${period.toLowerCase()}`,
+          url: formatLink({ target: 'routine', period }),
         },
       };
     });
@@ -92,7 +93,7 @@ function planTrialReminder(entitlement: Entitlement | null): PlannedReminder[] {
     {
       id: TRIAL_REMINDER_ID,
       epochMs: Date.parse(entitlement.expiresAt) - TRIAL_REMINDER_LEAD_DAYS * MS_PER_DAY,
-      content: { ...TRIAL_TEXT, url: 'basin://settings' },
+      content: { ...TRIAL_TEXT, url: formatLink({ target: 'settings' }) },
     },
   ];
 }

@@ -1,7 +1,7 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, Switch } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { COLORS, SPACING, useTheme, type Tone } from '@/theme';
+import { SPACING, type Tone } from '@/theme';
 
 import { Card } from './Card';
 import { Divider } from './Divider';
@@ -25,7 +25,7 @@ export function ListGroup({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-interface ListRowProps {
+export interface ListRowProps {
   label: string;
   description?: string;
   icon?: IconName;
@@ -67,33 +67,6 @@ export function ListRow({
     >
       {content}
     </Touchable>
-  );
-}
-
-interface ToggleProps {
-  accessibilityLabel: string;
-  isOn: boolean;
-  isDisabled?: boolean;
-  onChange(isOn: boolean): void;
-}
-
-export function Toggle({
-  accessibilityLabel,
-  isOn,
-  isDisabled,
-  onChange,
-}: ToggleProps): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <Switch
-      accessibilityLabel={accessibilityLabel}
-      value={isOn}
-      disabled={isDisabled}
-      onValueChange={onChange}
-      hitSlop={SPACING.sm}
-      trackColor={{ false: colors.borderStrong, true: colors.accent }}
-      thumbColor={COLORS.light.card}
-    />
   );
 }
 

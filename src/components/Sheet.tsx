@@ -8,7 +8,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '@/hooks/useAndroidBack';
-import { createThemedStyles, RADIUS, SCREEN_PADDING, SPACING } from '@/theme';
+import { createThemedStyles, DarkTheme, RADIUS, SCREEN_PADDING, SPACING, useTheme } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
@@ -30,6 +30,8 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
 /** A bottom sheet that is open for as long as it is mounted. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
+  // The content renders at the provider, outside the theme of a dark screen.
+  const isDark = useTheme().scheme === 'dark';
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
   useEffect(() => sheetRef.current?.present(), []);
@@ -59,15 +61,17 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
         ]}
       >
-        <Row gap="md">
-          <Stack isFlexible>
-            <Text role="heading" variant="subtitle">
-              {title}
-            </Text>
-          </Stack>
-          <IconButton icon="close" accessibilityLabel="Close" onPress={onClose} />
-        </Row>
-        {children}
+        <DarkTheme isEnabled={isDark}>
+          <Row gap="md">
+            <Stack isFlexible>
+              <Text role="heading" variant="subtitle">
+                {title}
+              </Text>
+            </Stack>
+            <IconButton icon="close" accessibilityLabel="Close" onPress={onClose} />
+          </Row>
+          {children}
+        </DarkTheme>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );

@@ -18,8 +18,14 @@ const THEMES: Record<ColorScheme, Theme> = {
 const ForcedDarkContext = createContext(false);
 
 /** Gives `children` the dark theme regardless of the system setting. */
-export function DarkTheme({ children }: { children: ReactNode }): ReactElement {
-  return <ForcedDarkContext value>{children}</ForcedDarkContext>;
+export function DarkTheme({
+  isEnabled = true,
+  children,
+}: {
+  isEnabled?: boolean;
+  children: ReactNode;
+}): ReactElement {
+  return <ForcedDarkContext value={isEnabled}>{children}</ForcedDarkContext>;
 }
 
 export function useTheme(): Theme {

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { ApiError } from '@domain/contracts/common';
+
 import { PHOTO_TRANSFER_TIMEOUT_MS } from '@/api/scanPhotos';
 
 import { seedSkinScans } from '../../dev/seed/seedScans';
@@ -8,7 +10,7 @@ import {
   launchOnScanTab,
   readSkinScans,
   resolveAfter,
-  setProgressPhotoToggle,
+  toggleProgressPhoto,
   submitSelfie,
 } from '../support/scanFlows';
 
@@ -28,14 +30,13 @@ async function launchOnTimeline(photoCount: number) {
 }
 
 function getToggleValue() {
-  // The native switch takes `value` on iOS and `on` on Android.
-  const { value, on } = screen.getByLabelText('Save as progress photo').props;
-  return value ?? on;
+  return screen.getByRole('switch', { name: 'Save as progress photo' }).props.accessibilityState
+    .checked;
 }
 
 test('a saved photo displays offline after a restart', async () => {
   const services = await launchOnResult();
-  await setProgressPhotoToggle(true);
+  await toggleProgressPhoto();
 
   await applyChange(() => services.network.setOnline(false));
   await restartApp(services);
@@ -46,10 +47,10 @@ test('a saved photo displays offline after a restart', async () => {
 
 test('turning the toggle off again deletes the photo', async () => {
   const { mediaStore } = await launchOnResult();
-  await setProgressPhotoToggle(true);
+  await toggleProgressPhoto();
   expect([...mediaStore.remotePhotos.values()]).toMatchObject([{ isProgressPhoto: true }]);
 
-  await setProgressPhotoToggle(false);
+  await toggleProgressPhoto();
 
   expect(mediaStore.remotePhotos.size).toBe(0);
 });
@@ -58,7 +59,7 @@ test('offline, the toggle says that the photo was not saved', async () => {
   const { network } = await launchOnResult();
   await applyChange(() => network.setOnline(false));
 
-  await setProgressPhotoToggle(true);
+  await toggleProgressPhoto();
 
   await expectText("You're offline. The photo wasn't saved.");
   expect(getToggleValue()).toBe(false);
@@ -70,7 +71,7 @@ test('a progress photo that arrives after its timeout is deleted', async () => {
   const delayMs = PHOTO_TRANSFER_TIMEOUT_MS + 1000;
   mediaStore.upload = (uri, options) => resolveAfter(delayMs, () => upload(uri, options));
 
-  await setProgressPhotoToggle(true);
+  await toggleProgressPhoto();
   await advanceTime(delayMs);
 
   expect(getToggleValue()).toBe(false);
@@ -133,4 +134,15 @@ test('a free user without photos is offered Pro', async () => {
   await press('Unlock progress photos');
 
   expect(await screen.findByRole('radio', { name: /^Annual/ })).toBeOnTheScreen();
+});
+
+test('an upload whose confirmation is lost is deleted again', async () => {
+  const { mediaStore } = await launchOnResult();
+  const { upload } = mediaStore;
+  mediaStore.upload = (uri, options) =>
+    upload(uri, options).then(() => Promise.reject(new ApiError('serverError')));
+
+  await toggleProgressPhoto();
+
+  expect(mediaStore.remotePhotos.size).toBe(0);
 });

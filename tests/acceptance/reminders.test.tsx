@@ -90,9 +90,7 @@ test('turning a reminder off cancels that period only', async () => {
   const services = await launchWithPermission('granted');
   await openReminderSettings();
 
-  await applyChange(() =>
-    fireEvent(screen.getByLabelText('Morning reminder'), 'valueChange', false),
-  );
+  await press('Morning reminder', 'switch');
 
   expect(listScheduledTimes(services)).toEqual(['21:30']);
 });

@@ -35,7 +35,7 @@ test('choosing a beard changes the advice', async () => {
 test('an own product appears in the runner after a restart', async () => {
   const services = await openOverview({ isPro: false });
   await press('Use my own: Cleanser');
-  await enterText('Product name', '  Gym <face> wash 🧼 ');
+  await enterText(/^Product name/, '  Gym <face> wash 🧼 ');
   await press('Save');
 
   await restartApp(services);
@@ -48,7 +48,7 @@ test('a product name over the limit is kept but cannot be saved', async () => {
   await openOverview({ isPro: false });
   await press('Use my own: Cleanser');
 
-  await enterText('Product name', 'a'.repeat(81));
+  await enterText(/^Product name/, 'a'.repeat(81));
 
   await expectText(/1 over the limit/);
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();

@@ -1,13 +1,4 @@
-import { screen } from '@testing-library/react-native';
-
-import {
-  applyChange,
-  expectText,
-  launchAsUser,
-  press,
-  readDatabase,
-  restartApp,
-} from '../support/app';
+import { expectText, launchAsUser, press, readDatabase, restartApp } from '../support/app';
 import { expectProgress } from '../support/flows';
 
 async function chooseSensitiveSkin() {
@@ -85,9 +76,7 @@ test('Manage subscription opens the store', async () => {
 test('no haptic plays once haptics are off', async () => {
   const { haptics } = await launchAsUser();
   await press('Settings');
-  await applyChange(() =>
-    screen.getByLabelText('Haptics').props.onChange({ nativeEvent: { value: false } }),
-  );
+  await press('Haptics', 'switch');
   haptics.events.length = 0;
 
   await press('Privacy');

@@ -1,18 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import type { FakeServices } from '../../dev/fakes/fakeServices';
 import { addScanHandlers } from '../../dev/fakes/scanHandlers';
 import type { SeedOptions } from '../../dev/seed/seedUser';
 import type { Database } from '../../src/store/database';
-import {
-  advanceTime,
-  createFakeServices,
-  enterText,
-  launchApp,
-  press,
-  readDatabase,
-  seedUser,
-} from './app';
+import { createFakeServices, enterText, launchApp, press, readDatabase, seedUser } from './app';
 
 /** Launches the app with working scan callables, and opens the Scan tab. */
 export async function launchOnScanTab(
@@ -34,9 +24,8 @@ export async function submitSelfie() {
   await press('Use this photo');
 }
 
-export async function setProgressPhotoToggle(isOn: boolean) {
-  fireEvent(await screen.findByLabelText('Save as progress photo'), 'valueChange', isOn);
-  await advanceTime();
+export function toggleProgressPhoto() {
+  return press('Save as progress photo', 'switch');
 }
 
 export async function rateTypedList(text: string) {

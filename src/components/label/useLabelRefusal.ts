@@ -1,5 +1,5 @@
 import { getErrorCode } from '@/copy/errors';
-import { useOfferPro } from '@/hooks/useScanAccess';
+import { useOfferPro } from '@/hooks/useOnlineActions';
 
 /** Returns an error handler that opens the paywall when the free quota has refused a request. */
 export function useLabelRefusal(): (error: Error, retry: () => void) => void {

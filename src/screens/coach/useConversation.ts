@@ -10,7 +10,7 @@ import { useCoachReply, type CoachContext } from '@/api/useCoachReply';
 import { API_ERROR_COPY, getErrorCode } from '@/copy/errors';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useProAccess } from '@/hooks/useProAccess';
-import { useOfferPro, useRunWhenOnline } from '@/hooks/useScanAccess';
+import { useOfferPro, useRunWhenOnline } from '@/hooks/useOnlineActions';
 import { useTapGuard } from '@/hooks/useTapGuard';
 import { useNow } from '@/providers/NowProvider';
 import { useServices } from '@/providers/services';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ScreenHeading, Section } from '@/components/Heading';
-import { ListGroup, ListRow } from '@/components/List';
+import { ScreenHeading } from '@/components/Heading';
+import { ListSections, type ListSection } from '@/components/ListSections';
 import { NavigationBar } from '@/components/NavigationBar';
 import { Screen } from '@/components/Screen';
 
@@ -25,19 +25,16 @@ const CREDITS: Record<string, Record<string, string>> = {
   },
 };
 
+const SECTIONS: ListSection[] = Object.entries(CREDITS).map(([title, credits]) => ({
+  title,
+  rows: Object.entries(credits).map(([label, description]) => ({ label, description })),
+}));
+
 export function CreditsScreen(): ReactElement {
   return (
     <Screen header={<NavigationBar />}>
       <ScreenHeading title="Credits" description="The public work that Basin builds on." />
-      {Object.entries(CREDITS).map(([title, credits]) => (
-        <Section key={title} title={title}>
-          <ListGroup>
-            {Object.entries(credits).map(([label, description]) => (
-              <ListRow key={label} label={label} description={description} />
-            ))}
-          </ListGroup>
-        </Section>
-      ))}
+      <ListSections sections={SECTIONS} />
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { XP_AWARDS } from '@domain/progress/xp';
 import type { RatedLabel } from '@/api/useLabelRating';
 import { Button } from '@/components/Button';
 import { LabelReport } from '@/components/label/LabelReport';
-import { ProductNameSheet } from '@/components/label/ProductNameSheet';
+import { ProductNameSheet } from '@/components/ProductNameSheet';
 import { NavigationBar } from '@/components/NavigationBar';
 import { saveOrReport } from '@/components/saveOrReport';
 import { Screen } from '@/components/Screen';

@@ -12,6 +12,7 @@ import { Screen } from '@/components/Screen';
 import { Row, Stack } from '@/components/Stack';
 import { StatusMessage } from '@/components/StatusMessage';
 import { StreakCard } from '@/components/StreakCard';
+import { XpBadge } from '@/components/XpBadge';
 import type { DailyRoutine } from '@/hooks/useDailyRoutine';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useProgress } from '@/hooks/useProgress';
@@ -71,7 +72,7 @@ export function CompletionPage({ routine, xpAtStart }: CompletionPageProps): Rea
       >
         {isNew && (
           <Row gap="sm" justify="center" isWrapping>
-            <Badge tone="accent" icon="flash" label={`+${XP_AWARDS.routine} XP`} />
+            <XpBadge amount={XP_AWARDS.routine} />
             {level > getLevel(xpAtStart) && (
               <Badge tone="success" icon="arrow-up" label={`You reached level ${level}`} />
             )}

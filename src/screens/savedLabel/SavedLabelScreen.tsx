@@ -5,7 +5,7 @@ import { isRatingOutdated } from '@domain/label/verdict';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { IconButton } from '@/components/IconButton';
 import { LabelReport } from '@/components/label/LabelReport';
-import { ProductNameSheet } from '@/components/label/ProductNameSheet';
+import { ProductNameSheet } from '@/components/ProductNameSheet';
 import { NavigationBar } from '@/components/NavigationBar';
 import { saveOrReport } from '@/components/saveOrReport';
 import { Screen } from '@/components/Screen';

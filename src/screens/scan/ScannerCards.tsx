@@ -11,7 +11,7 @@ import { Text } from '@/components/Text';
 import { describeFreeScans } from '@/copy/label';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useIsPro } from '@/hooks/useProAccess';
-import { useStartSkinScan } from '@/hooks/useScanAccess';
+import { useStartSkinScan } from '@/hooks/useOnlineActions';
 import { SPACING } from '@/theme';
 
 import { useStartIngredientScan } from './useStartIngredientScan';

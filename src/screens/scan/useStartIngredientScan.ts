@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useRemainingRatingCount } from '@/api/useLabelRating';
 import { useIsPro, useProAccess } from '@/hooks/useProAccess';
-import { useRunWhenOnline } from '@/hooks/useScanAccess';
+import { useRunWhenOnline } from '@/hooks/useOnlineActions';
 import type { RootParamList } from '@/navigation/routes';
 
 /** Returns a function that checks the free quota, then the network, and opens the scanner. */

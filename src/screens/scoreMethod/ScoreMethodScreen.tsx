@@ -2,20 +2,14 @@ import type { ReactElement } from 'react';
 
 import { SCORE_NOISE } from '@domain/contracts/analyzeSkin';
 
-import { ScreenHeading, Section } from '@/components/Heading';
-import type { IconName } from '@/components/Icon';
-import { ListGroup, ListRow } from '@/components/List';
+import { ScreenHeading } from '@/components/Heading';
+import { ListSections, type ListSection } from '@/components/ListSections';
 import { NavigationBar } from '@/components/NavigationBar';
 import { Screen } from '@/components/Screen';
 import { DiagnosisDisclaimer } from '@/components/skin/DiagnosisDisclaimer';
 import { SCORE_LABELS } from '@/copy/skinScan';
 
-interface MethodSection {
-  title: string;
-  rows: { icon: IconName; label: string; description: string }[];
-}
-
-const SECTIONS: MethodSection[] = [
+const SECTIONS: ListSection[] = [
   {
     title: 'The method',
     rows: [
@@ -106,15 +100,7 @@ export function ScoreMethodScreen(): ReactElement {
         title="How scores work"
         description="A score describes how your skin looks in one photo. The trend over several weeks tells you more than any single number."
       />
-      {SECTIONS.map(({ title, rows }) => (
-        <Section key={title} title={title}>
-          <ListGroup>
-            {rows.map((row) => (
-              <ListRow key={row.label} {...row} />
-            ))}
-          </ListGroup>
-        </Section>
-      ))}
+      <ListSections sections={SECTIONS} />
       <DiagnosisDisclaimer />
     </Screen>
   );

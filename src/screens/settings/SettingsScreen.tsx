@@ -2,11 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { ScreenHeading, Section } from '@/components/Heading';
-import { ListGroup, ListRow, Toggle } from '@/components/List';
+import { ListGroup, ListRow } from '@/components/List';
 import { NavigationBar } from '@/components/NavigationBar';
 import { saveOrReport } from '@/components/saveOrReport';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { Toggle } from '@/components/Toggle';
 import type { ScreenProps } from '@/navigation/routes';
 import { useServices } from '@/providers/services';
 import { useDatabase } from '@/providers/session';

@@ -4,9 +4,10 @@ import type { ReactElement } from 'react';
 import { reportScanError } from '@/api/reportScanError';
 import { deleteScanPhoto, uploadScanPhoto } from '@/api/scanPhotos';
 import { useScanPhotoContext } from '@/api/useScanPhotos';
-import { ListGroup, ListRow, Toggle } from '@/components/List';
+import { ListGroup, ListRow } from '@/components/List';
+import { Toggle } from '@/components/Toggle';
 import { getErrorCode } from '@/copy/errors';
-import { useOfferPro } from '@/hooks/useScanAccess';
+import { useOfferPro } from '@/hooks/useOnlineActions';
 import { getSkinScanKey } from '@/store/scanRecords';
 import { hasProgressPhoto, type SkinScan } from '@/store/schemas/skinScan';
 

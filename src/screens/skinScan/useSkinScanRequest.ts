@@ -5,7 +5,7 @@ import { runSkinScan, type SkinScanOutcome } from '@/api/runSkinScan';
 import { useHaptics } from '@/hooks/useHaptics';
 import { useIsMounted } from '@/hooks/useIsMounted';
 import { useRegimen } from '@/hooks/useRegimen';
-import { useOfferPro } from '@/hooks/useScanAccess';
+import { useOfferPro } from '@/hooks/useOnlineActions';
 import { useServices } from '@/providers/services';
 import { useSession } from '@/providers/session';
 

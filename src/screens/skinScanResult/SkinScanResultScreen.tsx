@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 
@@ -79,8 +78,7 @@ export function SkinScanResultScreen({
     </ListGroup>
   );
   return (
-    // A sheet renders at its provider, which must be inside this screen's dark theme.
-    <BottomSheetModalProvider>
+    <>
       <Screen
         header={<NavigationBar trailing={deleteScanButton} />}
         footer={<DiagnosisDisclaimer />}
@@ -96,6 +94,6 @@ export function SkinScanResultScreen({
           onCancel={() => setDeletionTarget(null)}
         />
       )}
-    </BottomSheetModalProvider>
+    </>
   );
 }

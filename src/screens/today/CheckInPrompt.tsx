@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { XP_AWARDS } from '@domain/progress/xp';
 
 import { Illustration } from '@/components/artwork/Illustration';
-import { Badge } from '@/components/Badge';
 import { FeelFace } from '@/components/checkIn/FeelFace';
 import { useCheckInEditor } from '@/components/checkIn/useCheckInEditor';
 import { Reveal } from '@/components/Reveal';
 import { Text } from '@/components/Text';
+import { XpBadge } from '@/components/XpBadge';
 import { formatCheckIn } from '@/copy/checkIn';
 
 import { PROMPT_ARTWORK_SIZE, PromptCard } from './PromptCard';
@@ -35,7 +35,7 @@ export function CheckInPrompt(): ReactElement {
           artwork={<Illustration name="checkIn" size={PROMPT_ARTWORK_SIZE} />}
           title="Check in"
           description="How's your skin today?"
-          trailing={<Badge label={`+${XP_AWARDS.checkIn} XP`} tone="accent" />}
+          trailing={<XpBadge amount={XP_AWARDS.checkIn} />}
           onPress={openSheet}
         />
       )}

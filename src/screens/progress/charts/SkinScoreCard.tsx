@@ -8,7 +8,7 @@ import { Card } from '@/components/Card';
 import { StatusMessage } from '@/components/StatusMessage';
 import { formatDate } from '@/copy/dates';
 import { useIsPro } from '@/hooks/useProAccess';
-import { useStartSkinScan } from '@/hooks/useScanAccess';
+import { useStartSkinScan } from '@/hooks/useOnlineActions';
 
 import { ChartCard, type SeriesProps } from './ChartCard';
 import { createScoreAxis } from './chartLayout';

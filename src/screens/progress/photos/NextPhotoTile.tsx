@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { IconTile } from '@/components/IconTile';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { useStartSkinScan } from '@/hooks/useScanAccess';
+import { useStartSkinScan } from '@/hooks/useOnlineActions';
 import { createThemedStyles, RADIUS, SPACING } from '@/theme';
 
 import { PHOTO_WIDTH } from './TimelinePhoto';

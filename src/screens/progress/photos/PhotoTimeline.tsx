@@ -9,7 +9,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { StatusMessage } from '@/components/StatusMessage';
 import { useLatestRecords } from '@/hooks/useLatestRecords';
 import { useIsPro, useProAccess } from '@/hooks/useProAccess';
-import { useStartSkinScan } from '@/hooks/useScanAccess';
+import { useStartSkinScan } from '@/hooks/useOnlineActions';
 import { useDatabase } from '@/providers/session';
 import { hasProgressPhoto } from '@/store/schemas/skinScan';
 

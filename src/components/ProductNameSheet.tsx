@@ -4,9 +4,9 @@ import { countCharacters } from '@domain/text/phrases';
 
 import { MAX_PRODUCT_NAME_LENGTH } from '@/store/schemas/ownProducts';
 
-import { Button } from '../Button';
-import { Sheet } from '../Sheet';
-import { TextField } from '../TextField';
+import { Button } from './Button';
+import { Sheet } from './Sheet';
+import { TextField } from './TextField';
 
 interface ProductNameSheetProps {
   title: string;
