@@ -9,6 +9,9 @@ import which from 'which';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** The preview has no favicon, and `deleteUser` finds that the server has deleted the account. */
+const EXPECTED_FAILED_REQUEST = /favicon\.ico|accounts:delete/;
+
 function findChromium(): string {
   const commands = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : CHROMIUM_COMMANDS;
   const executablePath = commands
@@ -41,7 +44,8 @@ export function collectPageErrors(page: Page): string[] {
   const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(String(error.stack)));
   page.on('console', (message) => {
-    if (message.type() === 'error') errors.push(message.text());
+    if (message.type() === 'error' && !EXPECTED_FAILED_REQUEST.test(message.location().url))
+      errors.push(message.text());
   });
   return errors;
 }

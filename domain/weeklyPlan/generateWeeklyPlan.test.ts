@@ -1,3 +1,4 @@
+import { SCORE_NOISE } from '../contracts/analyzeSkin';
 import { createWeekLogs, WEEK_DATES } from '../../evaluation/routines/weekLogs';
 import { createTreatmentStep, planRoutines } from '../routine/planRoutines';
 import { applyPlanChanges } from './applyPlanChanges';
@@ -213,9 +214,12 @@ describe('scans', () => {
   });
 
   test('a decrease within the noise is not', () => {
-    expect(getDetails({ profile: PLAIN_PROFILE, scans: createScans({ hydration: 62 }) })).toEqual(
-      [],
-    );
+    expect(
+      getDetails({
+        profile: PLAIN_PROFILE,
+        scans: createScans({ hydration: 70 - SCORE_NOISE.hydration }),
+      }),
+    ).toEqual([]);
   });
 
   test('clearly more redness counts as irritation', () => {

@@ -71,3 +71,47 @@ test('the dev menu seeds a history', async () => {
 
   expect(await app.readLabel('Streak:')).toBe('Streak: 7 days');
 });
+
+test('a photographed label is read and rated by the functions', async () => {
+  await app.answerQuiz();
+  await app.press('Close', 'Scan', 'Ingredient Scan', 'Take photo', 'Rate ingredients');
+  await app.readText('Save to history');
+
+  expect(await app.readText('Isopropyl Myristate')).toBe('Isopropyl Myristate');
+});
+
+test('a selfie is analysed, and only its saved copy stays on the server', async () => {
+  await startTrial();
+
+  await app.press('Scan', 'Skin Scan', 'Take photo', 'Use this photo', 'Save as progress photo');
+  await app.readText('Saved to your Progress tab');
+
+  const documents = Object.entries(await readUserDocuments(await readUid()));
+  expect(documents.filter(([path]) => path.startsWith('media/'))).toMatchObject([
+    [expect.any(String), { isProgressPhoto: true }],
+  ]);
+});
+
+test("the coach answers from the user's routine", async () => {
+  await startTrial();
+  await app.press('Coach');
+
+  await app.fill('Your question', "What's in my evening routine?");
+  await app.press('Send');
+
+  expect(await app.readText('From your routine')).toBe('From your routine');
+});
+
+test('a weekly plan from the server can be accepted', async () => {
+  await app.press('Dev menu', 'Seed 7 days', 'Grant Pro');
+  await app.readText('Grant Pro: done');
+
+  await app.press('Launch Basin', 'Weekly plan', 'Accept');
+
+  await app.page.waitForFunction(
+    () => JSON.parse(localStorage.getItem('basin:regimen')).data.routines.AM.version > 1,
+  );
+  expect(
+    await app.page.evaluate(() => JSON.parse(localStorage.getItem('basin:weeklyPlan')).data.state),
+  ).toBe('accepted');
+});
