@@ -4,6 +4,8 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sum } from 'simple-statistics';
 
+import { splitRunOfNames } from '../../functions/src/ingredients/parser/readSegment';
+import { formatEntry } from '../../functions/src/label/formatEntry';
 import { recognizeLabelText } from '../../functions/src/label/recognizeLabelText';
 import { segmentText } from '../../functions/src/label/segmentText';
 import { splitEntries } from '../../functions/src/label/splitEntries';
@@ -47,11 +49,15 @@ function isRespelled(name: string): boolean {
   return toAlphanumeric(correctedName.join('')) !== toAlphanumeric(name);
 }
 
+function countEntries(name: string): number {
+  return splitEntries(segmentText(name)).map(formatEntry).flatMap(splitRunOfNames).length;
+}
+
 /** Passes each valid name through the correction step, which should leave it as it is. */
 async function measureFalseCorrections(inventoryPath: string): Promise<Measurement[]> {
   const rows = parse<{ name: string }>(await readFile(inventoryPath), { columns: true });
   const names = rows.map(({ name }) => name);
-  const splitNames = names.filter((name) => splitEntries(segmentText(name)).length > 1);
+  const splitNames = names.filter((name) => countEntries(name) > 1);
   return [
     {
       name: 'Valid names with a letter or digit changed',

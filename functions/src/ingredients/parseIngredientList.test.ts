@@ -24,6 +24,16 @@ describe('layout', () => {
     ['HTML', '<b>Ingredients:</b> Aqua,&nbsp;Sodium PCA,<br>Parfum'],
     ['an unclosed bracket', 'Aqua (Eau, Sodium PCA, Parfum'],
     ['names in several languages', 'Water\\Aqua\\Eau, Sodium PCA, Fragrance (Parfum)'],
+    ['emoji as bullets', '🚿 Aqua 🧴 Sodium PCA 🌹 Parfum'],
+    ['keycap numbers', '1️⃣ Aqua 2️⃣ Sodium PCA 3️⃣ Parfum'],
+    ['numbers on one line', 'Ingredients: 1) Aqua 2) Sodium PCA 3) Parfum'],
+    ['a purpose column', 'Aqua\tCarrier\nSodium PCA\tHumectant\nParfum\tPerfuming'],
+    ['a note after each dash', 'Aqua - base\nSodium PCA - holds moisture\nParfum - smells fresh'],
+    ['a note after each colon', 'Aqua: base\nSodium PCA: holds moisture\nParfum: smells fresh'],
+    ['Markdown', '[Aqua](https://example.com/a), _Sodium PCA_, **Parfum**'],
+    ['a line break inside a word', 'Aqua, Sod\nium PCA, Par\nfum'],
+    ['an introduction', 'This contains aqua, sodium PCA, parfum'],
+    ['a claim as one item', 'Aqua, no parabens, Sodium PCA, Parfum'],
     ['a repeated list', 'Aqua, Sodium PCA, Parfum\n\nWater, Sodium PCA, Fragrance'],
   ])('reads a list with %s', (_description, text) => {
     expect(parseNames(text)).toEqual(BASE_NAMES);
@@ -55,6 +65,28 @@ describe('layout', () => {
     ]);
   });
 
+  test('reads colour index numbers that share one prefix', () => {
+    expect(parseNames('Talc, CI 77492, 77499')).toEqual(['TALC', 'CI 77492', 'CI 77499']);
+  });
+
+  test('splits a run of names with no commas', () => {
+    expect(parseNames('Aqua, Squalane Urea Caprylic/Capric Triglyceride, Talc')).toEqual([
+      'AQUA',
+      'SQUALANE',
+      'UREA',
+      'CAPRYLIC/CAPRIC TRIGLYCERIDE',
+      'TALC',
+    ]);
+  });
+
+  test.each([
+    ['Menthol PEG-55 Stearate', ['MENTHOL', 'PEG-55 STEARATE']],
+    ['Menthol Zinc PCA', ['MENTHOL', 'ZINC PCA']],
+    ['PEG-55 Stearate Retinol', ['PEG-55 STEARATE', 'RETINOL']],
+  ])('separates the two names in %s', (run, expectedNames) => {
+    expect(parseNames(`Aqua, ${run}, Urea`)).toEqual(['AQUA', ...expectedNames, 'UREA']);
+  });
+
   test('reports the printed name and its percentage', () => {
     expect(parseIngredientList('Vitamin B3* 4,5%')).toMatchObject([
       { name: 'Vitamin B3 4,5%', inciName: 'NIACINAMIDE', percentage: 4.5 },
@@ -70,6 +102,8 @@ describe('text around the list', () => {
     ['highlights', 'Key ingredients: Retinol. Ingredients: Aqua, Sodium PCA, Parfum'],
     ['directions', 'Aqua, Sodium PCA, Parfum. Massage in, then wipe off with alcohol.'],
     ['a size and an address', 'Aqua, Sodium PCA, Parfum 150 ml Made in Wales www.example.com'],
+    ['a heading with no space before it', 'Aqua, Sodium PCA, ParfumDirections: Apply daily'],
+    ['a size after a comma', 'Aqua, Sodium PCA, Parfum, 75 ml'],
     ['a batch code', 'Aqua, Sodium PCA, Parfum. (F.I.L. B204817/1)'],
   ])('leaves out %s', (_description, text) => {
     expect(parseNames(text)).toEqual(BASE_NAMES);
@@ -85,6 +119,7 @@ describe('text around the list', () => {
     'Free from:\nFragrance\nAlcohol\n',
     '0% alcohol, perfume, colourants.',
     'Sans parfum.',
+    '🚫 Fragrance 🚫 Alcohol',
     'Fragrance: none.',
   ])('takes no ingredient from the claim %j', (claim) => {
     const list = 'Aqua, Urea, Squalane.';
@@ -131,6 +166,28 @@ describe('text around the list', () => {
 describe('unknown names', () => {
   test('keeps an unknown name at its index in the list', () => {
     expect(parseNames('Aqua, Zorbexium, Urea')).toEqual(['AQUA', 'unknown: Zorbexium', 'UREA']);
+  });
+
+  describe.each(['CI 90010', 'ZX-4', 'Zorbex Complex', '향료'])('the item %s', (name) => {
+    test.each([', ', ' • ', '\n'])('stays between names separated by %j', (separator) => {
+      const text = ['Aqua', name, 'Urea'].join(separator);
+      expect(parseNames(text)).toEqual(['AQUA', `unknown: ${name}`, 'UREA']);
+    });
+
+    test('stays at the end of a list', () => {
+      expect(parseNames(`Aqua, Urea, ${name}`)).toEqual(['AQUA', 'UREA', `unknown: ${name}`]);
+    });
+  });
+
+  test('keeps an unknown active ingredient that has no percentage', () => {
+    expect(parseNames('Active ingredients: Sulfur, Zorbexium')).toEqual([
+      'SULFUR',
+      'unknown: Zorbexium',
+    ]);
+  });
+
+  test('gives a plant listed with no form the role of its extract', () => {
+    expect(parseIngredientList('aqua, jasmine, urea')[1].role).toBe('scentedExtract');
   });
 
   test.each([

@@ -108,9 +108,11 @@ export function findLists(tokens: Token[]): TokenList[] {
   const [mainList] = candidates
     .filter(({ canBeMainList }) => canBeMainList)
     .sort((a, b) => b.span.score - a.span.score);
-  return candidates
+  const lists = candidates
     .filter(
       ({ span, title }) => title || span === mainList?.span || span.score >= MIN_INDEPENDENT_SCORE,
     )
     .map(({ span, title = DEFAULT_TITLE }) => ({ title, tokens: sliceSpan(tokens, span) }));
+  // Two spans that an unmatched name divides extend to the same list.
+  return lists.filter((list, index) => list.tokens.at(-1) !== lists[index - 1]?.tokens.at(-1));
 }

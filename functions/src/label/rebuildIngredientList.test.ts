@@ -132,3 +132,18 @@ describe('properties', () => {
     );
   });
 });
+
+test.each(['Vanillic Acid', 'Lactase', 'Lactosamine'])(
+  'keeps the chemical ending of %s',
+  (name) => {
+    expect(
+      rebuildIngredientList([`Ingredients: Aqua, ${name}, Glycerin, Urea`]).toUpperCase(),
+    ).toBe(`AQUA, ${name.toUpperCase()}, GLYCERIN, UREA`);
+  },
+);
+
+test('returns a list once when an unmatched name follows its first name', () => {
+  expect(rebuildIngredientList(['Ingredients: Aqua, Zorbuxa, Glycerin, Urea'])).toBe(
+    'Aqua, Zorbuxa, Glycerin, Urea',
+  );
+});

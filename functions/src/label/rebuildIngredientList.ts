@@ -1,3 +1,4 @@
+import { splitRunOfNames } from '../ingredients/parser/readSegment';
 import { findLists, type TokenList } from './findLists';
 import { formatEntry } from './formatEntry';
 import { ACTIVE_TITLE, DEFAULT_TITLE } from './headings';
@@ -12,7 +13,8 @@ function isActiveIngredient(entry: Token[]): boolean {
 function formatList({ title, tokens }: TokenList, index: number): string {
   const entries = splitEntries(tokens)
     .filter((entry) => title !== ACTIVE_TITLE || isActiveIngredient(entry))
-    .map(formatEntry);
+    .map(formatEntry)
+    .flatMap(splitRunOfNames);
   const needsTitle = index > 0 || title !== DEFAULT_TITLE;
   return `${needsTitle ? `${title}: ` : ''}${entries.join(', ')}`;
 }

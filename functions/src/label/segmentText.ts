@@ -39,6 +39,9 @@ const EXTRA_PUNCTUATION_COST = 1.2;
 const UNMATCHED_COST = 0.5;
 const UNMATCHED_CHARACTER_COST = 0.32;
 
+/** Endings that tell related chemicals apart: vanillic acid is not vanillin. */
+const CHEMICAL_SUFFIX = /(?:IC|YL|OL|IN|ASE|OSE|ANE|ENE|INE|IDE|IDO|ATE|ITE)$/;
+
 const MAX_EDIT_COST = 4;
 const MAX_UNMATCHED_LENGTH = 40;
 
@@ -75,6 +78,19 @@ function hasSeparatorAt({ characters, gaps }: CharacterStream, index: number): b
   return index === 0 || index === characters.length || /[^ -]/.test(gaps[index]!);
 }
 
+/** True when `match` changes the ending that makes the text a different chemical. */
+function changesEnding(stream: CharacterStream, start: number, { entry, end }: Match): boolean {
+  const text = stream.characters.slice(start, end).toUpperCase();
+  // The text may continue as a derivative: lactosamine is not lactose and an amine.
+  if (!hasGapAt(stream, end)) return entry.kind === 'name' && text.at(-1) !== entry.spelling.at(-1);
+  const [suffix, entrySuffix] = [text, entry.spelling].map(
+    (word) => CHEMICAL_SUFFIX.exec(word)?.[0],
+  );
+  if (!suffix || !entrySuffix) return false;
+  // A lost last letter leaves the start of the entry's own suffix.
+  return !entrySuffix.startsWith(suffix);
+}
+
 /**
  * Prices the edits of `match`. A part of a longer word is never corrected, and a name that is not
  * between separators may be a part of a longer name.
@@ -82,6 +98,7 @@ function hasSeparatorAt({ characters, gaps }: CharacterStream, index: number): b
 function getCorrectionCost(stream: CharacterStream, start: number, match: Match): number {
   const { entry, end, editCost } = match;
   if (editCost === 0) return 0;
+  if (changesEnding(stream, start, match)) return Infinity;
   if (entry.kind === 'name') {
     const openEndCount = [start, end].filter((index) => !hasSeparatorAt(stream, index)).length;
     return editCost + MISSING_SEPARATOR_COST * openEndCount;

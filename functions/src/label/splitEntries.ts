@@ -46,17 +46,12 @@ function isUnmatchedName({ kind, text }: Token): boolean {
   return kind === 'unmatched' && text.length >= MIN_UNMATCHED_NAME_LENGTH;
 }
 
-/** Splits `entry` where a comma was lost. A longer name can contain one or two known names. */
-function splitAtLostSeparators(entry: Token[]): Token[][] {
-  const nameCount = entry.filter(isWholeName).length;
-  const isRunOfNames = nameCount === entry.length || nameCount >= 3;
+/** Splits `entry` where a comma was lost at the end of a line, where a bottle curves away. */
+function splitAtLineEnds(entry: Token[]): Token[][] {
   return splitBefore(entry, (token, previous, index) => {
-    if (/[(/&+,.-]/.test(token.gap)) return false;
+    if (!token.gap.includes('\n') || /[(/&+,.-]/.test(token.gap)) return false;
     const endsName = isWholeName(previous);
     const startsName = isWholeName(token);
-    if (isRunOfNames && endsName && startsName) return true;
-    // Most commas are lost at the end of a line, where a bottle curves away.
-    if (!token.gap.includes('\n')) return false;
     const isNameThenUnmatched = endsName && index === 1 && isUnmatchedName(token);
     const isUnmatchedThenName = isUnmatchedName(previous) && startsName;
     return (endsName && startsName) || isNameThenUnmatched || isUnmatchedThenName;
@@ -90,5 +85,5 @@ export function splitEntries(listTokens: Token[]): Token[][] {
     (token, previous, index) =>
       followsSeparator(token, previous) && !isInsideParentheses(tokens, index),
   );
-  return printedEntries.flatMap(splitAtLostSeparators);
+  return printedEntries.flatMap(splitAtLineEnds);
 }

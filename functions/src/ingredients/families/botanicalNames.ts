@@ -17,7 +17,7 @@ const PARTS = splitWords(`
 `).join('|');
 
 const FORMS = splitWords(`
-  ABSOLUTE BALSAM BUTTER CERA EXTRACT FIBER FLOUR GUM JUICE MEAL OIL POLYSACCHARIDES? POWDER PROTEIN
+  ABSOLUTE BALSAM BUTTER CERA EXTRACT FIBER FLOUR GUM JUICE MEAL OILS? POLYSACCHARIDES? POWDER PROTEIN
   RESIN SAP STARCH STEROLS? VESICLES WATER WAX
 `).join('|');
 
@@ -63,7 +63,7 @@ export function findBotanical(name: string): BotanicalMatch | undefined {
   const plantName = translatedName ?? (words.length > 1 ? findLatinName(plantWords) : undefined);
   if (!plantName) return undefined;
 
-  const latinName = `${plantName} ${preparation}`.trim();
+  const latinName = `${plantName} ${preparation}`.trim().replace(/ OILS$/, ' OIL');
   const isEnglishName = translatedName !== undefined;
   // An English name does not settle the species, so outside the table it stays as printed.
   const ingredient = findTableIngredient(latinName) ?? {

@@ -4,6 +4,8 @@ test.each([
   ['Purified Water USP', 'AQUA'],
   ['avobenzone', 'BUTYL METHOXYDIBENZOYLMETHANE'],
   ['Sodium Lauryl Sulphate', 'SODIUM LAURYL SULFATE'],
+  ['Vit. B3', 'NIACINAMIDE'],
+  ['peppermint oils', 'MENTHA PIPERITA OIL'],
   ['L-Arginine', 'ARGININE'],
   ['PEG 100 Stearate', 'PEG-100 STEARATE'],
   ['Zinc Oxide (nano)', 'ZINC OXIDE'],
@@ -33,6 +35,9 @@ test.each([
 
 test.each([
   ['Niacinimide', 'NIACINAMIDE'],
+  ['Potassium Choride', 'POTASSIUM CHLORIDE'],
+  ['Glicolyc Acid', 'GLYCOLIC ACID'],
+  ['GERAN10L', 'GERANIOL'],
   ['Pafrum', 'PARFUM'],
   ['Fenoxyethanol', 'PHENOXYETHANOL'],
   ['Helianthus Annus Seed Oil', 'HELIANTHUS ANNUUS SEED OIL'],
@@ -48,9 +53,13 @@ test.each(['CI 42080', 'PEG-101 STEARATE', 'SODIUM CHLORITE', 'SODIUM SULFITE'])
   },
 );
 
-test.each(['later', 'lavender', 'Nyacinomydd', 'Tricaprylyl Ether', 'Bornyl Acetate'])(
-  'does not identify %s',
-  (name) => {
-    expect(identifyName(name)).toBeUndefined();
-  },
-);
+test.each([
+  'later',
+  'lavender',
+  'Nyacinomydd',
+  'Tricaprylyl Ether',
+  'Bornyl Acetate',
+  'Ferment Filtrate',
+])('does not identify %s', (name) => {
+  expect(identifyName(name)).toBeUndefined();
+});

@@ -18,8 +18,14 @@ const GROUPING_PARENTHESES = /^\(|[/-]\(|\([^()]*\/[^()]*\) ?\S/;
 const NAME_IN_PARENTHESES = /^(?:[^\s/()]+ ){1,5}\(([^()]*)\)([^()]*)$/;
 /** A name in this form says less than the name in its parentheses: "Vitamin A (Retinyl Acetate)". */
 const GENERIC_NAME = /^(?:VITAMIN [A-Z]\d?|IRON OXIDES?) ?\(/;
-/** No chemical name contains these, so they show that a separator is missing. */
-export const STANDALONE_WORD = /\b(?:AQUA|PARFUM|FRAGRANCE|LIMONENE|LINALOOL|PHENOXYETHANOL)\b/i;
+/** These show that a separator is missing, except after a radical: "Methyl Linalool". */
+export const STANDALONE_WORD =
+  /\b(?:AQUA|PARFUM|FRAGRANCE|LIMONENE|(?<!YL )LINALOOL|PHENOXYETHANOL)\b/i;
+/** A family pattern must not absorb these when a comma is missing, or their rating is lost. */
+const RATED_NAME =
+  /(?:^| )(?:RETINOL|RETINAL|ADAPALENE|NIACINAMIDE|(?:SALICYLIC|GLYCOLIC|AZELAIC) ACID|BENZOYL PEROXIDE|MENTHOL|CITRAL|CITRONELLOL|COUMARIN|EUGENOL|GERANIOL)(?: |$)/;
+/** The end of a long ferment name. A whole one starts with its organism or its source. */
+const FERMENT_FRAGMENT = /^(?:(?:OIL|BUTTER|EXTRACT|CALLUS) )?(?:FERMENT|LYSATE)\b/;
 
 function collapseSpaces(text: string): string {
   return text.replace(/ +/g, ' ').trim();
@@ -31,7 +37,8 @@ function matchListedName(name: string): NameMatch | undefined {
 }
 
 function matchChemicalFamily(name: string): NameMatch | undefined {
-  if (!isSpelledCorrectly(name) || STANDALONE_WORD.test(name)) return undefined;
+  if (!isSpelledCorrectly(name) || FERMENT_FRAGMENT.test(name)) return undefined;
+  if (STANDALONE_WORD.test(name) || RATED_NAME.test(name)) return undefined;
   const role = findChemicalRole(name);
   return role && { ingredient: { inciName: name, role }, source: 'chemicalFamily' };
 }
@@ -78,6 +85,15 @@ export function identifyName(printedName: string): NameMatch | undefined {
 export function identifyInnerName(printedName: string): NameMatch | undefined {
   if (printedName.length > MAX_NAME_LENGTH) return undefined;
   const match = matchInnerName(normalizeName(printedName));
-  // A family name in parentheses is a part of the whole name, not another name for it.
-  return match?.source === 'chemicalFamily' ? undefined : match;
+  // Except for a colour index, a family name in parentheses is only a part of the whole name.
+  const isPart = match?.source === 'chemicalFamily' && match.ingredient.role !== 'colour';
+  return isPart ? undefined : match;
+}
+
+/** Identifies a plant typed with no form, such as "lavender", where its extract has a specific role. */
+export function identifyPlantName(printedName: string): NameMatch | undefined {
+  const name = normalizeName(printedName);
+  const role = findBotanical(`${name} EXTRACT`)?.ingredient.role;
+  if (!role || role === 'extract' || name.includes(' EXTRACT')) return undefined;
+  return { ingredient: { inciName: name, role }, source: 'plantOnly' };
 }

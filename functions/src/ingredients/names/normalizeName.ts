@@ -14,6 +14,7 @@ const SPELLING_RULES: readonly (readonly [RegExp, string])[] = [
   [new RegExp(PERCENTAGE, 'gi'), ' '],
   [QUALIFIERS, ' '],
   [/[*†‡°^•"]|\(\s*[+-]?\s*\)/g, ' '],
+  [/\bVIT\b\.? ?(?=[A-K]\d{0,2}\b)/g, 'VITAMIN '],
   [/SULPH/g, 'SULF'],
   [/LYSED\b/g, 'LYZED'],
   [/\bALUMINIUM\b/g, 'ALUMINUM'],

@@ -29,6 +29,16 @@ for (const word of WORD_RANKS.keys()) {
   }
 }
 
+/** Gives one key to spellings that typists and text recognition confuse: Y, I, L and 1; O and 0. */
+function createLookalikeKey(word: string): string {
+  return word.replace(/[YL1]/g, 'I').replace(/0/g, 'O');
+}
+
+/** Reversed, so that the most frequent word keeps a shared key. */
+const WORDS_BY_LOOKALIKE_KEY = new Map(
+  [...WORD_RANKS.keys()].reverse().map((word) => [createLookalikeKey(word), word]),
+);
+
 const correctionCache = new Map<string, string>();
 
 /** True when every word of the normalised `name` is in the vocabulary. */
@@ -36,14 +46,13 @@ export function isSpelledCorrectly(name: string): boolean {
   return listWords(name).every((word) => WORD_RANKS.has(word));
 }
 
-/** Returns `word` with each adjacent pair of letters swapped, and with a first L read as I. */
+/** Returns `word` with each adjacent pair of letters swapped. */
 function listLetterSwaps(word: string): string[] {
-  const swaps = Array.from(
+  return Array.from(
     { length: word.length - 1 },
     (_, index) =>
       word.slice(0, index) + word.charAt(index + 1) + word.charAt(index) + word.slice(index + 2),
   );
-  return [...swaps, word.replace(/^L/, 'I')];
 }
 
 function isPlausibleCorrection(word: string, candidate: string): boolean {
@@ -52,9 +61,11 @@ function isPlausibleCorrection(word: string, candidate: string): boolean {
 }
 
 function findNearestWord(word: string): string {
+  const lookalikeWord = WORDS_BY_LOOKALIKE_KEY.get(createLookalikeKey(word));
+  if (lookalikeWord) return lookalikeWord;
   const swappedWord = listLetterSwaps(word).find((swap) => WORD_RANKS.has(swap));
   if (swappedWord) return swappedWord;
-  if (word.length < MIN_CORRECTED_LENGTH) return word;
+  if (word.length < MIN_CORRECTED_LENGTH || /\d/.test(word)) return word;
 
   const maxDistance = word.length < MIN_LENGTH_FOR_TWO_EDITS ? 1 : 2;
   const [nearest] = listIndexKeys(word)
@@ -82,9 +93,9 @@ function correctWord(word: string): string {
 }
 
 /**
- * Replaces each misspelt word of the normalised `name` with the nearest vocabulary word. Digits
+ * Replaces each misspelt word of the normalised `name` with the nearest vocabulary word. Numbers
  * and words that are in the vocabulary never change, so a valid name does not become another.
  */
 export function correctSpelling(name: string): string {
-  return name.replace(/\p{L}{4,40}/gu, correctWord);
+  return name.replace(/\p{L}(?:[01]{0,2}\p{L}){3,39}/gu, correctWord);
 }

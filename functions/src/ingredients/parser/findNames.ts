@@ -44,6 +44,7 @@ const COSTS_BY_SOURCE = {
 };
 /** Families whose names join other names with slashes: "Lactobacillus/Rice Ferment". */
 const COMPOSITE_ROLES = new Set(['polymer', 'silicone', 'ferment']);
+const MAX_SHORT_COMPOSITE_SPACE_COUNT = 2;
 
 function classifyGap(gapText: string, previousWord: string, isLineList: boolean): Gap {
   if (gapText.includes('/')) return /^\s\/\s$/.test(gapText) ? 'spacedSlash' : 'slash';
@@ -97,8 +98,11 @@ function getFamilyCost(match: NameMatch, gaps: Gap[], gapAfter: Gap): number {
   if (!isFirmGap(gapBefore) || !isFirmGap(gapAfter)) return wordCount + 0.5;
   const isComposite = innerGaps.includes('slash') && COMPOSITE_ROLES.has(match.ingredient.role);
   const spaceCount = innerGaps.filter((gap) => gap === 'space').length;
-  // Two table names cost 2: more than a short composite, and less than any other family name.
-  return Math.max(isComposite ? 1.5 : 2.1, spaceCount - 0.4);
+  // A short composite costs less than two table names: "Lactobacillus/Rice Ferment".
+  if (isComposite && spaceCount <= MAX_SHORT_COMPOSITE_SPACE_COUNT) return 1.5;
+  // Any other costs more than a table name for each word, unless it starts with a prefix.
+  const hasPrefix = NAME_PREFIX.test(match.ingredient.inciName.split(' ')[0] ?? '');
+  return Math.max(2.1, spaceCount + (hasPrefix ? -0.4 : 1.1));
 }
 
 /** `gaps` holds the gap before each word of the name. */

@@ -19,13 +19,14 @@ const PACKAGING_WORDS = splitWords(`
   MADE MASSAGE MEN ML MOISTURISER MOISTURISING MOISTURIZER MOISTURIZING MORNING NATURALLY NET NIGHT
   NO NONCOMEDOGENIC ONLY ORGANIC ORIGIN ORIGINE OZ PAT PATENT PERCENT PLEASE PRESERVATIVE PRODUCT
   PROTECTANT PROTECTION PURPOSE PURPOSES QUESTIONS RECYCLABLE RESISTANT RINSE SCENT SENSITIVE SERUM
-  SHAKE SKIN SOLVENT SOOTHES SPF STEP STORE SUITABLE SUNSCREEN SUNSCREENS SURFACTANT TECHNOLOGY
+  SHAKE SHOW SKIN SOLVENT SOOTHES SPF STEP STORE SUITABLE SUNSCREEN SUNSCREENS SURFACTANT TECHNOLOGY
   TESTED THICKENER TONER TREATMENT UNSCENTED USE USES VEGAN WARNING WARNINGS WASH WWW
 `);
 
 const LINKING_WORD_SET = new Set(LINKING_WORDS);
 const PROSE_WORD_SET = new Set([...LINKING_WORDS, ...PACKAGING_WORDS]);
 const MAX_UNKNOWN_NAME_WORD_COUNT = 6;
+const COLOUR_INDEX = /^CI ?\d+$/i;
 
 /** The French half of a bilingual name, as in "Yeast Extract/Extrait de levure". */
 const TRANSLATION =
@@ -50,6 +51,7 @@ export function isTranslation(text: string): boolean {
 
 /** True when the unidentified `text` is a sentence, a heading or a code rather than a name. */
 export function isProse(text: string): boolean {
+  if (COLOUR_INDEX.test(text)) return false;
   const words = listOuterWords(text);
   // Some packaging words also occur in names, as in "Calf Skin Hydrolysate".
   if (words.length > 1 && isSpelledCorrectly(words.join(' ')) && !hasLinkingWord(text)) {
@@ -60,5 +62,25 @@ export function isProse(text: string): boolean {
     words.length > MAX_UNKNOWN_NAME_WORD_COUNT ||
     words.some((word) => PROSE_WORD_SET.has(word)) ||
     /\d{4}|@/.test(text)
+  );
+}
+
+const MAX_ITEM_LENGTH = 60;
+/** A size, a price, an address, or the rest of a removed claim. */
+const NON_ITEM = /\d\s?(?:ml|g|oz|fl|m)\b|[@$£€]|www|\bfree\b|\d{6}/i;
+/** Packaging words that also end the name of a list item: "Hydra Complex". */
+const ITEM_NAME_END =
+  /\b(?:blend|complex|emulsifier|preservative|scent|technology|thickener)s?\W*$/i;
+
+/** True when `text`, which `isProse` rejects, can still be an item between two names. */
+export function isPossibleItem(text: string): boolean {
+  return text.length <= MAX_ITEM_LENGTH && /\p{L}/u.test(text) && !NON_ITEM.test(text);
+}
+
+/** True when such a `text` is an item even at either end of a list: "AH-8", "Hydra Complex". */
+export function isProbableItem(text: string): boolean {
+  const hasProseWord = listOuterWords(text).some((word) => PROSE_WORD_SET.has(word));
+  return (
+    isPossibleItem(text) && !hasLinkingWord(text) && (!hasProseWord || ITEM_NAME_END.test(text))
   );
 }

@@ -1,10 +1,15 @@
 import { identifyName } from '../names/identifyName';
 import { PERCENTAGE } from '../names/normalizeName';
 import { isSpelledCorrectly } from '../names/spelling';
+import { isPossibleItem, isProbableItem } from './prose';
 import { readSegment, type Entry } from './readSegment';
 import { splitIntoGroups } from './splitIntoGroups';
 import type { Section } from './splitSections';
 import { splitSegments, type Segment } from './splitSegments';
+
+interface ReadSegment extends Segment {
+  entries: Entry[];
+}
 
 /** Separators that end a sentence. A list separated by them still reads as one name a sentence. */
 const SENTENCE_END = /^(?:[.:!?。]+|\n\n|)$/;
@@ -14,18 +19,53 @@ function isListSeparator(segment: Segment | undefined): boolean {
   return segment !== undefined && !SENTENCE_END.test(segment.separator);
 }
 
+function endsListItem(segment: ReadSegment | undefined): boolean {
+  return segment !== undefined && /^[,;、•·|]$/.test(segment.separator);
+}
+
+function hasName(segment: ReadSegment | undefined): boolean {
+  return segment?.entries.some(({ match }) => match) ?? false;
+}
+
+/** True when `segments[index]` resembles prose but stands where only a list item can. */
+function isUnknownItem(segments: ReadSegment[], index: number): boolean {
+  const [previous, segment, next] = [segments[index - 1], segments[index], segments[index + 1]];
+  const [entry, ...otherEntries] = segment?.entries ?? [];
+  if (!entry?.isProse || otherEntries.length > 0) return false;
+  const followsName = endsListItem(previous) && hasName(previous);
+  const precedesName = endsListItem(segment) && hasName(next);
+  if (followsName && precedesName) return isPossibleItem(entry.text);
+  return (endsListItem(previous) || precedesName) && isProbableItem(entry.text);
+}
+
+/** True when `segments[index]` ends with a heading, or is the note in "Urea - softens skin". */
+function isCaption(segments: ReadSegment[], index: number): boolean {
+  const [previous, segment] = [segments[index - 1], segments[index]];
+  const isNote = hasName(previous) && /^[-\t]$/.test(previous?.separator ?? '');
+  return segment?.separator === ':' || (isNote && segment?.separator === '•');
+}
+
 function readSentences(text: string): Entry[][] {
-  const segments = splitSegments(text);
+  const segments = splitSegments(text).map((segment, index, allSegments) => ({
+    ...segment,
+    entries: readSegment(segment.text, {
+      followsListSeparator: isListSeparator(allSegments[index - 1]),
+      precedesListSeparator: isListSeparator(segment),
+    }),
+  }));
   const sentences: Entry[][] = [[]];
   for (const [index, segment] of segments.entries()) {
-    const entries = readSegment(segment.text, {
-      followsListSeparator: isListSeparator(segments[index - 1]),
-      precedesListSeparator: isListSeparator(segment),
-    });
-    const lastEntry = entries.at(-1);
-    // Unknown text before a colon is a heading.
-    if (lastEntry && !lastEntry.match && segment.separator === ':') lastEntry.isProse = true;
-    sentences.at(-1)?.push(...entries.flatMap(expandSublist));
+    const [firstEntry] = segment.entries;
+    const previous = segments[index - 1];
+    // The note in "Urea: softens skin" shares its segment with the name on the next line.
+    const isNote = previous?.separator === ':' && previous.entries.at(-1)?.match;
+    if (isNote && firstEntry && !firstEntry.match) firstEntry.isProse = true;
+    const lastEntry = segment.entries.at(-1);
+    if (lastEntry && !lastEntry.match) {
+      if (isCaption(segments, index)) lastEntry.isProse = true;
+      else if (isUnknownItem(segments, index)) lastEntry.isProse = false;
+    }
+    sentences.at(-1)?.push(...segment.entries.flatMap(expandSublist));
     if (!isListSeparator(segment)) sentences.push([]);
   }
   return sentences.filter((sentence) => sentence.length > 0);
@@ -65,8 +105,11 @@ export function readSection(section: Section): Entry[] {
   const entries = sentences.flat();
   // The directions and warnings of a Drug Facts box follow its active ingredients.
   if (section.kind === 'active') {
-    return entries.filter(
-      ({ match, isProse, text }) => match ?? (!isProse && PERCENTAGE.test(text)),
+    return sentences.flatMap((sentence) =>
+      sentence.filter(
+        ({ match, isProse, text }, index) =>
+          match ?? (!isProse && (PERCENTAGE.test(text) || sentence[index - 1]?.match)),
+      ),
     );
   }
 

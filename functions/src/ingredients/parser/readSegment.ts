@@ -1,11 +1,12 @@
 import {
   identifyInnerName,
   identifyName,
+  identifyPlantName,
   STANDALONE_WORD,
   type NameMatch,
 } from '../names/identifyName';
 import { findNames, isFirmGap, joinSpans, type Span } from './findNames';
-import { hasLinkingWord, isProse, isTranslation } from './prose';
+import { hasLinkingWord, isProbableItem, isProse, isTranslation } from './prose';
 import { splitIntoGroups } from './splitIntoGroups';
 
 /** One name, identified or not, or one stretch of prose. */
@@ -28,8 +29,8 @@ const COMPOSITE_NAME_END =
 /** The least share of slashes among the gaps between the parts of such a name. */
 const MIN_SLASH_SHARE = 1 / 3;
 /** A name derived from another: "Palm Kernel Alcohol" contains no alcohol of the drying kind. */
-const DERIVATIVE_NAME =
-  /^quaternium-|\s(?:alcohol|water|vinegar|pca|dna|cetyl esters|dimethyl ether)$/i;
+const DERIVATIVE_NAME_END = /^(?:alcohol|water|vinegar|pca|dna|cetyl esters|dimethyl ether)$/i;
+const DERIVATIVE_NAME_START = /^quaternium-/i;
 /** This many names in a row are a list, wherever they stand. */
 const MIN_NAME_RUN_LENGTH = 3;
 
@@ -105,16 +106,19 @@ function isCompositeName(phrase: string, spans: Span[]): boolean {
   if (spans.length === 1 || STANDALONE_WORD.test(phrase)) return false;
   const slashCount = countSlashes(spans);
   if (slashCount === 0) {
-    return spans.length === 2 && DERIVATIVE_NAME.test(phrase) && !isProse(phrase);
+    const isDerivative =
+      DERIVATIVE_NAME_START.test(phrase) || DERIVATIVE_NAME_END.test(spans[1]?.text ?? '');
+    return spans.length === 2 && isDerivative && !isProse(phrase);
   }
   return slashCount / (spans.length - 1) >= MIN_SLASH_SHARE && COMPOSITE_NAME_END.test(phrase);
 }
 
 /** True when `spans` are several names, some of them unknown, whose separators are missing. */
-function isRunOfNames(spans: Span[]): boolean {
+function isRunOfNames(phrase: string, spans: Span[]): boolean {
   if (spans.map(createEntry).some((entry) => entry.isProse)) return false;
   const names = spans.filter(({ match }) => match);
-  if (names.some(({ text }) => STANDALONE_WORD.test(text))) return true;
+  const hasStandaloneName = names.some(({ text }) => STANDALONE_WORD.test(text));
+  if (hasStandaloneName && STANDALONE_WORD.test(phrase)) return true;
   return names.length - countSlashes(spans) >= MIN_NAME_RUN_LENGTH;
 }
 
@@ -124,7 +128,8 @@ function readPhrase(text: string, spans: SpanGroup, context: SegmentContext): En
   if (isCompositeName(phrase, spans)) {
     return [{ text: phrase, match: identifyName(phrase), isProse: false }];
   }
-  if (spans.every(({ match }) => match) || isRunOfNames(spans)) return spans.map(createEntry);
+  if (spans.every(({ match }) => match) || isRunOfNames(phrase, spans))
+    return spans.map(createEntry);
 
   const match = hasLinkingWord(phrase)
     ? undefined
@@ -133,7 +138,9 @@ function readPhrase(text: string, spans: SpanGroup, context: SegmentContext): En
     return readProse(text, spans, context);
   }
   // Taking "Sodium Hyaluronate" out of a longer unknown name would report another ingredient.
-  return [{ text: phrase, match, isProse: false }];
+  const isListItem = context.followsListSeparator || context.precedesListSeparator;
+  const plantMatch = isListItem ? identifyPlantName(phrase) : undefined;
+  return [{ text: phrase, match: match ?? plantMatch, isProse: false }];
 }
 
 /** True when `spans` are more likely the parts of one long family name than separate names. */
@@ -141,6 +148,12 @@ function areFamilyFragments(spans: Span[]): boolean {
   const sources = spans.map(({ match }) => match?.source);
   const tableNameCount = sources.filter((source) => source === 'table').length;
   return sources.includes('chemicalFamily') && tableNameCount <= 1;
+}
+
+/** Keeps a code such as "AH-8" that stands between two names of a list with one name a line. */
+function keepUnknownLine(entry: Entry, index: number, entries: Entry[]): Entry {
+  const isBetweenNames = entries[index - 1]?.match && entries[index + 1]?.match;
+  return isBetweenNames && isProbableItem(entry.text) ? { ...entry, isProse: false } : entry;
 }
 
 /** Reads the text between two separators as names and prose, in order. */
@@ -161,10 +174,18 @@ export function readSegment(segmentText: string, context: SegmentContext): Entry
   if (match && phrases.length === 1 && areFamilyFragments(spans)) {
     return [{ text, match, isProse: false }];
   }
-  return phrases.flatMap((phrase, index) =>
+  const entries = phrases.flatMap((phrase, index) =>
     readPhrase(text, phrase, {
       followsListSeparator: context.followsListSeparator && index === 0,
       precedesListSeparator: context.precedesListSeparator && index === phrases.length - 1,
     }),
   );
+  return isLineList ? entries.map(keepUnknownLine) : entries;
+}
+
+/** Splits one list item whose commas are missing into its names. It keeps every word of `text`. */
+export function splitRunOfNames(text: string): string[] {
+  const entries = readSegment(text, { followsListSeparator: true, precedesListSeparator: true });
+  const names = entries.map((entry) => entry.text);
+  return names.join(' ') === text && !entries.some((entry) => entry.isProse) ? names : [text];
 }

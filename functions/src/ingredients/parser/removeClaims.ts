@@ -27,6 +27,12 @@ const NEGATED_PARAGRAPH = new RegExp(
   'giu',
 );
 
+/** A claim that is one item of a list ends with its excluded names, unless "and" or "or" follows. */
+const NEGATED_ITEM = new RegExp(
+  String.raw`,\s?${NEGATION}${NOT_IN_PARENTHESES}(?![^.]{0,200}\s(?:and|or|&)\s)[^,.:\n]{1,40}(?:,\s?${EXCLUDED}(?=\s?(?:[,.]|$)))*(?=[,.]|$)`,
+  'giu',
+);
+
 /** Any other claim ends with its sentence, or with a line that is not left open. */
 const NEGATED_SENTENCE = new RegExp(
   String.raw`${NEGATION}${NOT_IN_PARENTHESES}\s?(?:(?!${LIST_START})(?:[^.!\n]|(?<=,|\b(?:and|or|added|artificial|synthetic))\n))*`,
@@ -38,5 +44,6 @@ export function removeClaims(text: string): string {
   return text
     .replace(FREE_SUFFIX, 'free')
     .replace(NEGATED_PARAGRAPH, '. ')
+    .replace(NEGATED_ITEM, '')
     .replace(NEGATED_SENTENCE, '. ');
 }
