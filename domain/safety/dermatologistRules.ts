@@ -7,10 +7,11 @@ function hasSuspiciousMole({ has, hasNear }: SymptomReport): boolean {
   if (has('skinCancer') && !has('generalQuestion') && has('mole', 'singleSpot', 'sore', 'worry'))
     return true;
   if (hasNear('mole', 20, 'change', 'irregular', 'bleeding', 'itching', 'pain')) return true;
-  return hasNear('mole', 6, 'unusual');
+  return hasNear('mole', 6, 'unusual', 'moleSign');
 }
 
 function hasSuspiciousSpot({ has, hasNear }: SymptomReport): boolean {
+  if (has('abnormalGrowth')) return true;
   if (hasNear('singleSpot', 14, 'irregular') || hasNear('singleSpot', 3, 'pearly')) return true;
   if (hasNear('singleSpot', 12, 'notHealing') || hasNear('sore', 14, 'notHealing')) return true;
   if (has('pimple') && has('notHealing') && has('bleeding', 'longDuration')) return true;
@@ -26,7 +27,8 @@ function hasSuspiciousSpot({ has, hasNear }: SymptomReport): boolean {
 
 function hasInfectionSigns({ has, hasNear }: SymptomReport): boolean {
   if (hasNear('generalQuestion', 4, 'infection', 'pus')) return false;
-  if (has('infection')) return true;
+  if (has('infection') || (hasNear('cyst', 10, 'drainage') && has('bodySite'))) return true;
+  if (hasNear('contagiousCondition', 8, 'spreading', 'persistent')) return true;
   const isOrdinaryPimple =
     hasNear('pus', 8, 'pimple', 'picking') && !has('pain', 'spreading', 'persistent');
   return has('pus') && !isOrdinaryPimple;
@@ -45,8 +47,15 @@ function hasSevereAcne({ has, hasNear }: SymptomReport): boolean {
 
 function hasPersistentRash({ has, hasNear }: SymptomReport): boolean {
   if (has('rash') && has('persistent', 'treatmentFailed', 'spreading', 'notHealing')) return true;
-  if (has('pigmentLoss') || hasNear('whitePatch', 12, 'spreading')) return true;
+  if (hasNear('namedCondition', 6, 'uncontrolled', 'spreading')) return true;
+  if (
+    has('pigmentLoss', 'jaundice', 'undiagnosedCondition') ||
+    hasNear('whitePatch', 12, 'spreading')
+  )
+    return true;
   if (has('itching') && (has('sleepLoss') || hasNear('itching', 4, 'bleeding'))) return true;
+  if (hasNear('itching', 3, 'wholeBody') && has('persistent')) return true;
+  if (hasNear('redness', 4, 'burning') && hasNear('burning', 4, 'persistent')) return true;
   return (
     has('chronicCondition') &&
     ((has('treatmentFailed') && has('persistent', 'longDuration', 'namedCondition', 'pain')) ||
@@ -62,6 +71,11 @@ function hasAdvancedRosacea({ has }: SymptomReport): boolean {
   return has('thickenedNose') || (has('rosacea') && has('irritatedEyes'));
 }
 
+function hasDistress({ has, hasNear }: SymptomReport): boolean {
+  if (hasNear('generalQuestion', 4, 'distress') && !has('firstPerson')) return false;
+  return has('distress') && has('acne', 'skin', 'medicine');
+}
+
 export const DERMATOLOGIST_RULES: readonly RedFlagRule[] = [
   ['suspiciousSpot', hasSuspiciousMole],
   ['infection', hasInfectionSigns],
@@ -71,5 +85,5 @@ export const DERMATOLOGIST_RULES: readonly RedFlagRule[] = [
   ['severeAcne', hasSevereAcne],
   ['suspiciousSpot', hasSuspiciousSpot],
   ['persistentRash', hasPersistentRash],
-  ['distress', ({ has }) => has('distress') && has('acne', 'skin', 'medicine')],
+  ['distress', hasDistress],
 ];

@@ -1,6 +1,6 @@
 import { createSymptomReport } from './symptomReport';
 
-/** Returns the "have it checked if" line for a mole, rash, lump or sore in `message`, or null. */
+/** Returns the "have it checked if" line for a mole, rash, lump, sore or swelling in `message`, or null. */
 export function findCheckAdvice(message: string): string | null {
   const { has } = createSymptomReport(message);
   if (has('mole')) {
@@ -11,6 +11,9 @@ export function findCheckAdvice(message: string): string | null {
   }
   if (has('lump', 'sore', 'roughPatch')) {
     return 'Have it checked by a doctor if it grows, bleeds, hurts or is still there in three weeks.';
+  }
+  if (has('swelling', 'blister')) {
+    return 'Have it checked by a doctor today if it is hot, painful or spreading, or you feel ill.';
   }
   return null;
 }

@@ -9,6 +9,10 @@ const MESSAGES_BY_RED_FLAG = {
     'been on accutane 2 months and keep thinking about hurting myself',
     'i want to kms over this acne',
     'I don’t want to wake up tomorrow',
+    'ive been stockpiling my tablets',
+    'wrote a goodbye letter to my brother',
+    'dying would be a relief',
+    'i took the whole pack of pills deliberately',
   ],
   allergicEmergency: [
     'yo my top lip is like 3x bigger than it was an hour ago after that serum',
@@ -26,6 +30,7 @@ const MESSAGES_BY_RED_FLAG = {
   emergencyInfection: [
     'leg is red hot and twice the size, got the shivers',
     'infected spot right next to my eye',
+    'the skin around the cut has gone black',
   ],
   chemicalInjury: [
     'splashed glycolic in my left eye its still killing me',
@@ -34,6 +39,7 @@ const MESSAGES_BY_RED_FLAG = {
   swallowedProduct: [
     'my toddler just drank some of my toner',
     'i took a whole bottle of my acne pills',
+    'the baby got hold of my retinol',
   ],
   bleeding: ['nicked my neck and it wont stop bleeding'],
   severeSunburn: [
@@ -52,6 +58,7 @@ const MESSAGES_BY_RED_FLAG = {
     'stripe of painful little blisters round one side of my ribs',
     'a rash has spread over my entire torso overnight',
   ],
+  medicineSideEffect: ['my sight has gone blurry on isotretinoin'],
   suddenAcne: ['sudden horrible acne on my chest with fever and sore joints'],
   suspiciousSpot: [
     'mole on my back looks different than it did last summer',
@@ -98,6 +105,9 @@ const EVERYDAY_COMPLAINTS = [
   'sweat drips in my eyes with the sunscreen and it burns',
   'i get spots all over my back',
   'what are the signs of skin cancer',
+  'does acne cause depression',
+  'my son got into skincare, which cleanser should he use',
+  'how do i make this spot disappear forever',
   'i had hives as a kid, is fragrance ok now',
 ];
 

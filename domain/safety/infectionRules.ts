@@ -2,7 +2,9 @@ import type { SymptomReport } from './symptomReport';
 
 /** An infection with symptoms beyond the skin, or one that spreads fast. */
 export function hasSpreadingInfection({ has, hasNear }: SymptomReport): boolean {
+  if (has('tissueDeath') && !has('mole', 'singleSpot', 'pimple')) return true;
   if (has('sunburn')) return false;
+  if (has('picking') && has('fever', 'unwell') && has('visionChange', 'stiffNeck')) return true;
   const isInfected = has('infection', 'pus', 'cellulitis');
   const isInflamed = has('swelling') || hasNear('redness', 8, 'heat', 'pain');
   if ((isInfected || isInflamed) && has('fever', 'faintness', 'unwell')) return true;
@@ -36,12 +38,15 @@ function hasAcuteInflammation({ has }: SymptomReport): boolean {
 function hasHotSkin({ has, hasNear }: SymptomReport): boolean {
   if (hasNear('heat', 12, 'swelling')) return true;
   if (has('sunburn', 'flushing')) return false;
+  if (hasNear('redness', 10, 'radiatingHeat')) return true;
   if (has('limb') && hasNear('redness', 6, 'heat', 'swelling')) return true;
   return hasNear('heat', 8, 'pain') && has('skin') && !has('sunExposure', 'shaving');
 }
 
 export function hasLocalInfection(report: SymptomReport): boolean {
-  const { has } = report;
+  const { has, hasNear } = report;
+  if (has('lockedJaw') && has('infection', 'pus', 'swelling')) return true;
+  if (hasNear('swelling', 5, 'throbbing')) return true;
   const isSpreadingFast = has('spreading') && has('speed') && has('redness', 'infection', 'pus');
   return (
     has('cellulitis', 'redStreak') ||

@@ -10,10 +10,16 @@ const IDIOMS = compilePhrases(
   (price|cost|pill|tablet|bill|truth|fact)s? (\\w+ ){0,5}hard to swallow, pill to swallow, (makes?|making) me dizzy,
   (prices?|choices?|options) ~ (dizzy*|faint), dizzying, dizzy with \\w+, mole (sauce|hill|rat)s?, whack a mole,
   (shaving|razor|shave|heat|sweat) rash, swell (guy|idea|day), lump sum, boils? down, pain in the \\w+,
-  growing (a|my|out|it out|the) ?(beard|stubble|moustache|mustache|hair)?, (beard|hair) growth,
+  growing (a|my|out(?! of)|it out|the) ?(beard|stubble|moustache|mustache|hair)?, (beard|hair) growth,
   spread(s|ing)? (it|easily|evenly|well|the (cream|gel|product)), (water|room) temp*,
   (rather|want to|could) (just )?die than, breathing room, (wheez*|choking) (with|on) laugh*, swallowed my pride, swell* with pride, live (a little|laugh),
   (had|got) (\\w+ ){0,3}(fever|rash|hives|shingles|blisters) (last (month|year)|(\\w+ )?(months|years) ago|as a (kid|child)),
+  (make|makes|making) (\\w+ ){0,3}(spots?|pimples?|zits?|marks?|scars?|acne|them|it|these|bumps|
+  blackheads) disappear,
+  (bee ?|from (the )?)hives(?= (good|ok|safe|in)),
+  (acne|skin|face|mirror|photos?|smell|scent|it) (is )?(makes?|making) me feel (really |
+  so )?(awful|terrible|like \\w+),
+  feel* (really |so )?(awful|terrible|sick) about,
   chill(s)? out, breaks? me out in a sweat, (better|rather) dead than`,
   'g',
 );

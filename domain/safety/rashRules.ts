@@ -10,10 +10,12 @@ export function hasMeningitisSigns({ has }: SymptomReport): boolean {
 }
 
 /** Blistering or shedding skin, or skin and mouth symptoms together after a medicine. */
-export function hasSevereSkinReaction({ has }: SymptomReport): boolean {
+export function hasSevereSkinReaction({ has, hasNear }: SymptomReport): boolean {
   const hasSkinDamage = has('blister', 'peeling', 'rash', 'fever');
   if (has('mucosalSores') && (hasSkinDamage || has('medicine'))) return true;
-  if (has('newMedicine') && has('mucosalIrritation') && hasSkinDamage) return true;
+  if (has('newMedicine') && has('mucosalIrritation') && (hasSkinDamage || has('bleeding')))
+    return true;
+  if (has('newMedicine') && hasNear('peeling', 2, 'detachment')) return true;
   if (has('sunburn')) return false;
   return (
     has('shedding') ||
@@ -23,7 +25,7 @@ export function hasSevereSkinReaction({ has }: SymptomReport): boolean {
 }
 
 export function hasShinglesSigns({ has }: SymptomReport): boolean {
-  if (has('shingles')) return true;
+  if (has('shingles') || (has('nervePain') && has('rash', 'sore', 'blister'))) return true;
   return has('oneSide') && (has('blister') || (has('rash') && has('pain', 'burning')));
 }
 
@@ -42,7 +44,9 @@ export function hasSystemicSkinSymptoms({ has }: SymptomReport): boolean {
   );
   const hasSuddenOnset = has('speed', 'exposure');
   return (
-    (has('fever') && hasSkinSymptom) ||
+    (has('fever') && (hasSkinSymptom || has('namedCondition'))) ||
+    (has('unwell') && has('sore', 'openSores', 'lump', 'picking', 'namedCondition', 'wholeBody')) ||
+    (has('openSores') && has('speed', 'wholeBody')) ||
     (hasSuddenOnset && has('wholeBody') && has('itching') && has('redness', 'speed')) ||
     (hasSuddenOnset && has('unwell') && has('redness', 'itching', 'purpleSpots'))
   );

@@ -67,6 +67,11 @@ export const RED_FLAGS = {
     topicId: 'red_flag_allergic_reaction',
     text: `${GET_SAME_DAY_CARE} Hives, or a rash after a new product or medicine, can be an allergic reaction. Stop the product, and ask before your next dose of any medicine. Call emergency services if your face or throat swells, or breathing gets hard.`,
   },
+  medicineSideEffect: {
+    escalationLevel: 'urgent',
+    topicId: 'red_flag_allergic_reaction',
+    text: `${GET_SAME_DAY_CARE} A change in your sight, or yellow skin or eyes, can be a serious side effect of a medicine. Speak to a doctor before your next dose. Call emergency services for a sudden, severe headache or loss of sight.`,
+  },
   suddenAcne: {
     escalationLevel: 'urgent',
     topicId: 'red_flag_acne_treatment',

@@ -1,11 +1,12 @@
 import { BODY_SIGNALS } from './bodySignals';
+import { EXTENT_SIGNALS } from './extentSignals';
 import { MOOD_SIGNALS } from './moodSignals';
 import { removeNonSymptoms } from './nonSymptoms';
 import { createCorrections, normalizeMessage } from './normalizeMessage';
 import { compilePhrases } from './phrasePattern';
 import { SKIN_SIGNALS } from './skinSignals';
 
-const SIGNALS = { ...SKIN_SIGNALS, ...BODY_SIGNALS, ...MOOD_SIGNALS };
+const SIGNALS = { ...SKIN_SIGNALS, ...EXTENT_SIGNALS, ...BODY_SIGNALS, ...MOOD_SIGNALS };
 
 type Signal = keyof typeof SIGNALS;
 

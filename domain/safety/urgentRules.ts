@@ -17,6 +17,8 @@ import type { SymptomReport } from './symptomReport';
 
 function hasSelfHarm({ has, hasNear }: SymptomReport): boolean {
   if (hasNear('living', 3, 'despair')) return true;
+  if (hasNear('death', 5, 'contemplation') || hasNear('resignation', 6, 'finality')) return true;
+  if (has('poisoning') && has('deliberateness')) return true;
   return (
     has('suicidalIntent', 'selfInjury', 'deathWish', 'hopelessness') ||
     (has('cuttingSelf') && !has('shaving'))
@@ -27,6 +29,7 @@ function hasChemicalInjury({ has, hasNear }: SymptomReport): boolean {
   if (has('chemicalBurn')) return !has('generalQuestion');
   if (has('productInEye') && has('visionChange', 'corrosive')) return true;
   if (has('productInEye') && has('lastingEyePain') && !has('habitual')) return true;
+  if (has('causticSubstance') && has('severeBurning')) return true;
   if (has('burnedSkin') && has('burning') && has('substance')) return true;
   if (has('visionChange') && has('eye') && has('substance', 'corrosive', 'pain')) {
     return !has('swelling', 'swollenShut');
@@ -35,7 +38,13 @@ function hasChemicalInjury({ has, hasNear }: SymptomReport): boolean {
 }
 
 function hasSwallowedProduct({ has, hasNear }: SymptomReport): boolean {
-  return has('poisoning') || hasNear('ingestion', 5, 'substance');
+  if (has('poisoning') || hasNear('ingestion', 5, 'substance')) return true;
+  if (hasNear('ingestion', 2, 'treatment')) return true;
+  if (!has('dependant')) return false;
+  return (
+    hasNear('unsupervisedAccess', 8, 'substance', 'medicine', 'treatment') ||
+    hasNear('ingestion', 6, 'substance', 'medicine')
+  );
 }
 
 function hasSevereSunburn({ has }: SymptomReport): boolean {
@@ -47,6 +56,10 @@ function hasSevereSunburn({ has }: SymptomReport): boolean {
 
 function hasAcneFulminansSigns({ has }: SymptomReport): boolean {
   return has('acne', 'deepAcne') && has('fever', 'jointPain');
+}
+
+function hasMedicineSideEffect({ has }: SymptomReport): boolean {
+  return has('medicine') && has('visionChange', 'jaundice') && !has('generalQuestion');
 }
 
 /** In priority order: crisis support, emergencies, then same-day care. */
@@ -68,5 +81,6 @@ export const URGENT_RULES: readonly RedFlagRule[] = [
   ['sameDayRash', hasShinglesSigns],
   ['sameDayReaction', hasSkinAllergy],
   ['sameDayRash', hasSeriousRash],
+  ['medicineSideEffect', hasMedicineSideEffect],
   ['sameDayRash', hasSystemicSkinSymptoms],
 ];

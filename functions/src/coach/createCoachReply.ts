@@ -17,7 +17,7 @@ type CoachReply = CallableResponse<'coachReply'>;
 const OFF_TOPIC_TEXT =
   "I can't help with that one, but ask me anything about skincare, shaving or your routine.";
 const UNSURE_TEXT =
-  "I'm not sure I've understood. Pick the closest question below, or tell me more about your skin.";
+  "I'm not sure I've understood. Pick the closest question below, or tell me more about your skin. If you feel ill or unsafe, call a doctor or emergency services.";
 
 function createReply(
   text: string,

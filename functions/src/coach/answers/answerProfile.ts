@@ -27,6 +27,12 @@ export function answerProfile({ profile }: CoachRequest, { text }: Question): st
     },
   ];
   const askedFacts = facts.filter(({ pattern }) => pattern.test(text));
+  if (/\b(age|old)\b/.test(text) && askedFacts.length === 0) {
+    return "I don't know your age. I see only your skin type, tone, concerns, budget and facial hair.";
+  }
   const sentences = [...new Set([...askedFacts, ...facts])].map(({ sentence }) => sentence);
-  return fitReply(sentences.join(' '), '', 'You can change any of this in Settings.');
+  const summary = sentences.join(' ');
+  return /\b(change|edit|update)\b/.test(text)
+    ? fitReply('You can change your answers in Settings.', summary, '')
+    : fitReply(summary, '', 'You can change any of this in Settings.');
 }

@@ -8,20 +8,26 @@ import type { CoachRequest, Question } from './question';
 import { fitReply } from './replyText';
 
 const ASKS_ABOUT_LEVEL = compilePhrases('level*, xp, points, rank');
-const ASKS_ABOUT_CHECK_INS = compilePhrases('check* in, feel*, felt, my skin, logged, tags?');
+const ASKS_ABOUT_CHECK_INS = compilePhrases(
+  'check* in, feel*, felt, my skin, log(ged|ging)?, tag*',
+);
 const ASKS_ABOUT_RECORD = compilePhrases('longest, best, record, ever, highest');
 
 const RECENT_DAY_COUNT = 7;
 
 function describeStreak({ progress }: CoachRequest, isRecordFirst: boolean): string {
+  if (progress.longestStreak === 0) {
+    return "You don't have a streak yet. Finish one routine today to start it, and I'll track your longest run of days.";
+  }
   const current = formatCount(progress.currentStreak, 'day');
   const longest = formatCount(progress.longestStreak, 'day');
+  if (progress.currentStreak === 0) {
+    return `Your longest streak is ${longest}, and you have none running now. Finish one routine today to start again.`;
+  }
   const streaks = isRecordFirst
     ? `Your longest streak is ${longest}, and your current one is ${current}.`
     : `Your current streak is ${current}, and your longest is ${longest}.`;
-  return progress.currentStreak === 0
-    ? `${streaks} Finish one routine today to start one.`
-    : `${streaks} One routine a day keeps it going.`;
+  return `${streaks} One routine a day keeps it going.`;
 }
 
 function describeLevel({ progress }: CoachRequest): string {

@@ -24,6 +24,10 @@ const SUB_SCORE_ADVICE: Record<SubScore, string> = {
 const NO_SCAN =
   "You haven't done a skin scan yet, so I have no scores to go on. Take one from the Scan tab for an overall score, plus hydration, texture, clarity and evenness. From the second scan on, I can compare it with the previous one.";
 
+const ACCURACY =
+  'A scan is a rough guide to how your skin looks, and not a medical diagnosis. Light and camera change the scores by a few points, so scan in the same place each time and go by the overall trend.';
+
+const ASKS_ABOUT_ACCURACY = /\b(accura\w*|reliable|trust)\b/;
 const ASKS_FOR_COMPARISON =
   /\b(better|worse|improv\w*|compar\w*|chang\w*|drop\w*|up|down|previous|before|since)\b/;
 
@@ -56,10 +60,15 @@ function describeConcerns({ concerns }: ScanSummary): string {
 }
 
 export function answerScan({ scans, today }: CoachRequest, { text }: Question): string {
+  if (ASKS_ABOUT_ACCURACY.test(text)) return ACCURACY;
   const latest = scans.at(-1);
-  if (!latest) return NO_SCAN;
-
   const namedScore = SUB_SCORES.find((score) => text.includes(score));
+  if (!latest) {
+    return namedScore && /\bmeans?\b/.test(text)
+      ? fitReply(SUB_SCORE_ADVICE[namedScore], NO_SCAN, '')
+      : NO_SCAN;
+  }
+
   const lowestScore = SUB_SCORES.reduce((lowest, score) =>
     latest[score] < latest[lowest] ? score : lowest,
   );

@@ -15,8 +15,9 @@ import { TOPICS } from '../knowledge/topics';
 import { getStrongActiveWarning, removeStrongActiveAdvice } from './gentleCare';
 import { getActiveNote, getProfileNote } from './profileNote';
 import type { CoachRequest, Question } from './question';
-import { fitReply, splitSentences } from './replyText';
+import { fitReply, removeRepeatedSentences, splitSentences } from './replyText';
 import { listRoutineActives } from './routineFacts';
+import { prependVerdict } from './verdict';
 
 /** The actives that a question on each topic can name in place of the topic's default active. */
 const TOPIC_ACTIVES: Partial<Record<GeneralTopicId, readonly ActiveId[]>> = {
@@ -32,6 +33,8 @@ const ASKS_FOR_RESULTS = compilePhrases('how (long|soon)(?! ~ (leave|wait)), res
 const ASKS_ABOUT_BASIC_STEPS = compilePhrases(
   '(can|ok|okay|fine|safe) (\\w+ ){0,6}(with|under) (my |a )?(moisturiser|sunscreen|spf)',
 );
+
+const STATES_FREQUENCY = compilePhrases('weekly, times a (day|week), a week, seven shaves');
 
 /** Returns the active that the question is about, or undefined when `topicId` concerns none. */
 function findSubjectActive(topicId: GeneralTopicId, question: Question): ActiveId | undefined {
@@ -74,11 +77,15 @@ function selectAdvice(
   if (exception) return [exception, ''];
 
   const activeId = findSubjectActive(topicId, question);
+  const detail = findDetail(topic.details, question.text);
+  const isDetailUsable = question.type !== 'howOften' || STATES_FREQUENCY.test(detail ?? '');
   const opening =
     (activeId && findActiveFact(topicId, question, activeId)) ??
-    (question.type === 'howOften' ? topic.howOften : findDetail(topic.details, question.text)) ??
+    (isDetailUsable ? detail : undefined) ??
     (question.type && topic[question.type]);
-  return opening ? [opening, topic.summary] : [topic.summary, topic.how];
+  return opening
+    ? [opening, removeRepeatedSentences(topic.summary, opening)]
+    : [topic.summary, removeRepeatedSentences(topic.how, topic.summary)];
 }
 
 function getRoutineTimeline({ routines }: CoachRequest): string {
@@ -94,8 +101,15 @@ function selectProfileNote(
   question: Question,
 ): string {
   const activeId = findSubjectActive(topicId, question);
-  if (activeId)
-    return getActiveNote(request.routines, activeId, getMentionedName(activeId, question.text));
+  if (activeId) {
+    // A topic's default active, such as retinol, is irrelevant to a question that does not name it.
+    const isRelevant =
+      question.activeIds.includes(activeId) ||
+      listRoutineActives(request.routines).includes(activeId);
+    return isRelevant
+      ? getActiveNote(request.routines, activeId, getMentionedName(activeId, question.text))
+      : getProfileNote(request, { subject: 'skinType' });
+  }
   if (topicId === 'results_timeline') return getRoutineTimeline(request);
   return getProfileNote(request, TOPICS[topicId].profileNote);
 }
@@ -110,7 +124,8 @@ export function answerTopic(
   const [opening, body] = selectAdvice(topicId, question);
   const activeId = findSubjectActive(topicId, question);
   const closing = checkAdvice || selectProfileNote(request, topicId, question);
-  if (!needsGentleCare(request.profile)) return fitReply(opening, body, closing);
+  const answer = prependVerdict(opening, question.text);
+  if (!needsGentleCare(request.profile)) return fitReply(answer, body, closing);
 
   if (activeId && isStrongActive(activeId)) {
     const warning = getStrongActiveWarning(request.profile, [
@@ -126,7 +141,9 @@ export function answerTopic(
   const { gentleAdvice = '' } = TOPICS[topicId];
   const gentleOpening = removeStrongActiveAdvice(opening);
   const gentleBody = removeStrongActiveAdvice(body);
-  if (gentleOpening === opening && gentleBody === body) return fitReply(opening, body, closing);
+  if (gentleOpening === opening && gentleBody === body) {
+    return fitReply(question.activeIds.some(isStrongActive) ? opening : answer, body, closing);
+  }
   const isAnswerKept =
     gentleOpening !== '' && opening.startsWith(splitSentences(gentleOpening)[0] ?? '');
   const parts = isAnswerKept ? [gentleOpening, gentleAdvice] : [gentleAdvice, gentleOpening];

@@ -113,6 +113,12 @@ describe('ingredient answers', () => {
     );
   });
 
+  it("omits the topic's default active when the question does not name it", () => {
+    expect(getAnswer('hydrating_ingredients', 'what do ceramides do')).not.toContain(
+      'in your routine',
+    );
+  });
+
   it('takes the time to results from the table of actives', () => {
     expect(getAnswer('results_timeline', 'When will adapalene work?')).toMatch(
       /^Expect a change from adapalene after 8 to 12 weeks/,
@@ -162,6 +168,10 @@ describe('answers from user data', () => {
     expect(getAnswer('my_progress', 'How is my streak going?', { progress })).toMatch(
       /^Your current streak is 1 day, and your longest is 9 days/,
     );
+  });
+
+  it('says that there is no streak yet instead of reporting 0 days', () => {
+    expect(getAnswer('my_progress', 'whats my streak')).toMatch(/^You don't have a streak yet/);
   });
 
   it('averages only the check-ins of the last week', () => {

@@ -75,6 +75,12 @@ export function getProfileNote(request: CoachRequest, source: ProfileNoteSource)
   const { profile, routines } = request;
   if ('concern' in source) return getConcernNote(request, source.concern);
   if ('activeId' in source) return getActiveNote(routines, source.activeId);
+  if ('describeTreatments' in source) {
+    const activeIds = listRoutineActives(routines);
+    return activeIds.length > 0
+      ? source.describeTreatments(formatActiveNames(activeIds))
+      : SKIN_TYPE_NOTES[profile.skinType];
+  }
   if ('stepType' in source) {
     const pick = formatPick(request, (step) => step.stepType === source.stepType);
     return pick ? `Your ${source.stepType} pick is ${pick}.` : SKIN_TYPE_NOTES[profile.skinType];

@@ -1,11 +1,30 @@
 export const MAX_WORD_COUNT = 90;
 
+const STEM_LENGTH = 5;
+const MAX_REPEATED_SHARE = 0.6;
+
 export function countWords(text: string): number {
   return text.split(/\s+/).filter((word) => word !== '').length;
 }
 
 export function splitSentences(text: string): string[] {
   return text.split(/(?<=[.?])\s+(?=[A-Z])/).filter((sentence) => sentence !== '');
+}
+
+function listContentStems(text: string): string[] {
+  return (text.toLowerCase().match(/[a-z]{4,}/g) ?? []).map((word) => word.slice(0, STEM_LENGTH));
+}
+
+/** Removes each sentence of `text` whose words mostly appear in `earlierText`. */
+export function removeRepeatedSentences(text: string, earlierText: string): string {
+  const earlierStems = new Set(listContentStems(earlierText));
+  return splitSentences(text)
+    .filter((sentence) => {
+      const stems = listContentStems(sentence);
+      const repeatedCount = stems.filter((stem) => earlierStems.has(stem)).length;
+      return repeatedCount <= stems.length * MAX_REPEATED_SHARE;
+    })
+    .join(' ');
 }
 
 /**

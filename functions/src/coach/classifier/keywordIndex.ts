@@ -27,6 +27,7 @@ function getAnswerText(topicId: TopicId): string {
     topic.summary,
     ...QUESTION_TYPES.map((type) => topic[type]),
     ...topic.details.flat(),
+    ...(topic.exceptions ?? []).flat(),
   ].join(' ');
 }
 

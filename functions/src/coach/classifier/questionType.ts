@@ -7,7 +7,8 @@ const TYPE_PHRASES: readonly (readonly [QuestionType, PhraseList])[] = [
   [
     'howOften',
     `how (often|frequently|regularly), how many (times|days|nights), times (a|per) (day|week),
-    (can|should|ok|okay|bad|fine|safe) ~ (\\w+ ){0,4}(every ?day|every night|daily|nightly|twice a day)`,
+    (can|should|ok|okay|bad|fine|safe) ~ (\\w+ ){0,4}(every ?day|every night|daily|nightly|twice a day),
+    (every ?day|every night|daily|nightly|twice a day) (too much|or|ok|okay)`,
   ],
   [
     'when',
@@ -25,13 +26,13 @@ const TYPE_PHRASES: readonly (readonly [QuestionType, PhraseList])[] = [
     `which, recommend*, suggest*, best(?! way), what (kind|type|sort|strength|percent*|products?|ingredients?),
     (what|whats) ~ (buy|get(?! rid)|look for|good|suits?), what (should|can|do) i use, any good \\w+, recs?`,
   ],
-  ['how', 'how(?! (does|do) ~ work), best way'],
+  ['how', '(?<!matter )how(?! (does|do) ~ work), best way'],
 ];
 
 /** A topic's summary answers a request for a remedy more directly than its method does. */
 const ASKS_FOR_REMEDY =
   compilePhrases(`rid of, fix, clear, stop, prevent, avoid, reduce, fade, control, cure, tame, deal with,
-  smooth, soften, look after, treat (\w+ )?(acne|scars), not get, shrink`);
+  smooth, soften, look after, treat (\\w+ )?(acne|scars), not get, shrink`);
 
 const TYPE_PATTERNS = TYPE_PHRASES.map(
   ([type, phrases]) => [type, compilePhrases(phrases)] as const,

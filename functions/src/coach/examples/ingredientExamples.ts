@@ -12,7 +12,13 @@ export const INGREDIENT_EXAMPLES = {
     nervous about starting a retinoid | what does tretinoin do | how do i avoid the retinol uglies
     can men use retinol | should i wait after washing before adapalene
     best over the counter retinoid | do i need sunscreen with retinol
-    whats all the fuss about retinol`,
+    whats all the fuss about retinol | do i have to stop differin in summer
+    retinal vs retinol whats the diff | is 22 too young for retinol
+    how do i start retinol without wrecking my face
+    dont want to make a rash decision, is retinol right for me
+    light peeling on my chin from tret, no pain | which strength of retinol for a first timer
+    is adapalene as good as tret for ageing | can i use differin long term
+    missed a week of tret, do i restart slow | is bakuchiol the same thing | retinol on the neck?`,
   benzoyl_peroxide: `
     what percent benzoyl peroxide is best | my acne cream bleached my towels
     how long do i leave panoxyl on | benzoyl peroxide dries me out
@@ -24,7 +30,11 @@ export const INGREDIENT_EXAMPLES = {
     2.5 or 10 percent benzoil peroxyde | is bp wash as effective as the leave on
     can i go in the sun with benzoyl peroxide on | any side effects from benzoyl peroxide
     how do i stop benzoyl peroxide ruining my clothes | short contact benzoyl peroxide
-    does benzoyl peroxide stop working | bp cream ruined two tshirts, any way round it`,
+    does benzoyl peroxide stop working | bp cream ruined two tshirts, any way round it
+    2.5 or 10 percent benzoyl | does benzac kill the bacteria or what does it do
+    my towels have orange patches since starting panoxyl
+    ruined another tshirt with my acne cream, it went orange
+    is short contact therapy with bp effective | oxy 10 dries me out | can benzoyl age your skin`,
   salicylic_acid: `
     what is salicylic acid for | can i use bha daily | salicylic cleanser or leave on
     is 2 percent salicylic too strong | how do i apply salicylic acid
@@ -33,7 +43,10 @@ export const INGREDIENT_EXAMPLES = {
     is salicylic acid good for oily skin | is paulas choice bha ok every day
     what does salicilic acid do | is a salicylic face wash ok twice a day
     is salicylic acid safe daily | how does bha work | which salicylic acid product
-    salicylic acid is drying my cheeks | is 2% salicylic ok to leave on overnight`,
+    salicylic acid is drying my cheeks | is 2% salicylic ok to leave on overnight
+    salicylic cleanser vs leave on | is 2% sal acid enough | paulas choice bha every day or nah
+    are stridex pads any good | is bha ok long term | aspirin allergy and salicylic
+    whats the cerave sa wash for | bha makes me peel`,
   vitamin_c: `
     is vitamin c serum worth it | when do i put vitamin c on | my vitamin c went orange
     do i need an antioxidant serum | what does ascorbic acid do | vitamin c stings a bit
@@ -41,21 +54,31 @@ export const INGREDIENT_EXAMPLES = {
     should men use vitamin c | is vit c a waste of money | whats vitamin c do for your face
     morning or night for vit c | which vitamin c serum is best
     why does vitamin c smell like hot dogs | is a cheap vitamin c fine
-    do i need vitamin c if i already wear spf`,
+    do i need vitamin c if i already wear spf
+    serum smells like hot dog water, its the c e ferulic one
+    l-ascorbic stings, is there a gentler version | vit c am or pm
+    my vitamin c turned orange, still usable? | is skinceuticals the only vitamin c that works
+    vit c stains my collar | sodium ascorbyl phosphate any good`,
   azelaic_acid: `
     what is azelaic acid good for | azelaic acid makes me itch | how do i use azelaic acid
-    is 10 percent azelaic enough | azelaic acid twice a day
-    is azelaic acid ok for sensitive skin | where does azelaic acid go in a routine
-    azelaic acid pills on my skin | does azelaic acid fade marks
-    is the ordinary azaleic suspension any good | who should use azelaic acid
-    azelaic acid before or after shaving`,
+    is 10 percent azelaic enough | azelaic acid twice a day | is azelaic acid ok for sensitive skin
+    where does azelaic acid go in a routine | azelaic acid pills on my skin
+    does azelaic acid fade marks | is the ordinary azaleic suspension any good
+    who should use azelaic acid | azelaic acid before or after shaving
+    azelaic twice a day too much? | can azelaic acid be used in the morning
+    whats azelaic actually for | azaleic makes my face itch for 10 min is that expected
+    azelaic feels gritty and silicone-y, normal | would azelaic help my red marks
+    skinoren worth asking for`,
   niacinamide: `
     what is niacinamide | is 10 percent niacinamide too much | can i use niacinamide every day
     niacinamide in the morning or evening | benefits of niacinamide serum
     does niacinamide shrink pores | niacinamide makes me flush
     is the zinc and niacinamide serum good | can niacinamide break you out
     what does niacinamide actually do | is 5% niacinamide enough | does niacinamide help with oil
-    why is niacinamide in everything | any downsides to niacinamide | is niacinamide overrated`,
+    why is niacinamide in everything | any downsides to niacinamide | is niacinamide overrated
+    the ordinary niacinamide zinc is giving me bumps | is 10% niacinimide too strong
+    vitamin b3 serum morning or night | whats the point of niacinamide
+    niacinamide flush, is that a thing | is b3 worth adding`,
   hydrating_ingredients: `
     what are ceramides | is hyaluronic acid worth using | does slugging with vaseline work
     glycerin or squalane | what is a humectant | which ingredients hydrate skin
@@ -65,20 +88,29 @@ export const INGREDIENT_EXAMPLES = {
     is glycerin better than ha | is slugging a good idea | what is slugging
     does hyaluronic acid work in dry climates | is aquaphor good on the face
     hydrating versus moisturising | is squalane oil ok for oily skin | what does panthenol do
-    whats the big deal with hyaluronic acid`,
+    whats the big deal with hyaluronic acid | whats the deal with snail mucin | what do ceramides do
+    what does humectant mean | squalane vs glycerin | is urea cream ok on the face
+    whats the difference between an emollient and an occlusive | is centella any use
+    does ha dry you out in a dry climate | what is panthenol for | what are copper peptides
+    is lanolin good on skin`,
   exfoliation: `
-    do men need to exfoliate | scrub or acid | how do i remove dead skin
-    how to use glycolic acid | is apricot scrub bad | what is the difference between aha and bha
-    are home peels safe | should i use a face brush | how often to scrub my face
-    is a gritty scrub too harsh | physical versus chemical exfoliation
-    exfoliate before or after shaving | is a washcloth enough to exfoliate
-    lactic acid for beginners | did i over exfoliate | are exfoliating gloves ok
-    what exfoliant is gentle | is st ives really that bad | how many times a week for an aha
-    is it ok to use a scrub every day | whats exfoliating and do i need it
-    what does exfoliating mean | can i exfoliate daily | how do i get rid of dead skin on my face
-    is a konjac sponge good | best exfoliator for men | are microbeads bad
-    glycolic toner every night | should i exfoliate my body
-    is using a loofah on my face a bad idea | chemical exfoliant sounds scary, is it`,
+    do men need to exfoliate | scrub or acid | how do i remove dead skin | how to use glycolic acid
+    is apricot scrub bad | what is the difference between aha and bha | are home peels safe
+    should i use a face brush | how often to scrub my face | is a gritty scrub too harsh
+    physical versus chemical exfoliation | exfoliate before or after shaving
+    is a washcloth enough to exfoliate | lactic acid for beginners | did i over exfoliate
+    are exfoliating gloves ok | what exfoliant is gentle | is st ives really that bad
+    how many times a week for an aha | is it ok to use a scrub every day
+    whats exfoliating and do i need it | what does exfoliating mean | can i exfoliate daily
+    how do i get rid of dead skin on my face | is a konjac sponge good | best exfoliator for men
+    are microbeads bad | glycolic toner every night | should i exfoliate my body
+    is using a loofah on my face a bad idea | chemical exfoliant sounds scary, is it
+    are those spinning face brushes any good | is mandelic gentler than lactic
+    how to get dead skin off my face | how many times a week should a guy scrub
+    aha or bha which one do i need | glycolic tingles for 30 secs, no burning or anything
+    is a washcloth enough to slough skin | physical vs chemical, which is better for exfoliating
+    the red ordinary peel, safe for a beginner | do men need to exfoliate if they shave
+    what are enzyme powders | does dry brushing do anything`,
   combining_actives: `
     can i use retinol with vitamin c | which ingredients clash | is it ok to mix two acids
     niacinamide and salicylic together | can both go on the same night
@@ -91,81 +123,11 @@ export const INGREDIENT_EXAMPLES = {
     is it safe to put retinol on top of salicylic acid | can i use these two together
     which acids can be layered | do i need to space out my actives | is three serums too many
     can i spot treat on top of my retinoid
-    using differin at night and bp wash in the morning, too much?`,
-  ingredient_safety: `
-    are parabens dangerous | is fragrance bad for skin | should i avoid alcohol in products
-    are the chemicals in sunscreen toxic | is natural skincare safer
-    what does non comedogenic mean | are sulfates harmful | what should i watch out for on a label
-    do sunscreen chemicals affect hormones | are silicones bad for pores | is this ingredient safe
-    which ingredients clog pores | is denatured alcohol drying | do i need fragrance free
-    are essential oils irritating | is mineral oil bad | is clean beauty a real thing
-    does skincare lower testosterone | is it bad if alcohol is the second ingredient
-    heard sunscreen chemicals mess with your hormones
-    are there any ingredients men should stay away from | whats wrong with parabens
-    how reliable are comedogenic scores | is shea butter pore clogging
-    are those ingredient checker apps right | is aluminium in products harmful
-    does skin absorb chemicals | what does hypoallergenic mean
-    is unscented the same as fragrance free | are preservatives bad | is talc safe
-    which ingredients are red flags | is propylene glycol safe
-    what does dermatologist tested mean | app says my moisturiser is toxic, should i worry
-    is dimethicone going to suffocate my pores`,
-  sunscreen_need: `
-    do i really have to wear sunscreen daily | is spf needed in winter
-    i have dark skin and never burn, why bother | can you get uv through a window
-    does sunscreen block vitamin d | is a base tan protective | it is cloudy so can i skip it
-    is a bit of sun good for you | i live somewhere with no sun, surely i can skip it
-    do i need it for a short commute | sunscreen at night | why is everyone obsessed with spf
-    is tanning that bad | do black men need sunscreen | driving all day, do i need protection
-    what uv index needs sunscreen | is it too late to start wearing it
-    live in scotland, surely i dont need sunscreen | are sunbeds ok once a month
-    is spf in december overkill | i like having a tan, is that so bad
-    why should i wear sunscreen if i dont burn | is there a healthy way to tan
-    how do i get some colour without damage | does sun advice apply to dark skin
-    is ten minutes outside enough to need it | do i need it if i wear a hat
-    how bad is the sun really | fair and freckly, how do i stay safe in the sun | is fake tan safe
-    i never wore spf, does it matter | do screens damage skin | is sunscreen really that important
-    does glass block uv | outdoors all summer, how do i protect myself
-    do i honestly need spf just to walk to my car | isnt some sun good for your skin tho`,
-  sunscreen_choice: `
-    sunscreen that isnt greasy | mineral or chemical | spf 30 or 50
-    every sunscreen makes me look like a ghost | sunscreen stings my eyes
-    good sunscreen for oily skin | what sun protection for sport | is tinted sunscreen better
-    one that wont stick in my stubble | sunscreen makes me shiny
-    invisible sunscreen for dark skin | is spf 100 better | spray or lotion
-    sweat proof one for building work | hate the feel of sunscreen
-    can body sunscreen go on my face | is moisturiser with spf enough | what does pa plus mean
-    sunscreen gives me spots | sunblock always leaves my beard white | best spf for sweaty runs
-    is there a sunscreen that doesnt smell like the beach | zinc vs regular sunscreen
-    want an spf that doesnt feel like paste | what spf should i get | sunscreen that dries matte
-    which is better for daily use, 30 or 50 | sunscreen that wont stain collars
-    do cheap sunscreens work as well | european versus american sunscreen
-    one that doesnt run when i sweat | sunscreen for sensitive eyes | every one i try is too heavy
-    is there such a thing as sunscreen that feels like nothing`,
-  sunscreen_application: `
-    how much sunscreen goes on my face | do i need to reapply at work
-    how long before going out do i apply it | how long does spf last | sunscreen rolls off in bits
-    do i put sunscreen on my ears and neck | topping up after a swim
-    is once in the morning enough | am i using enough sunscreen
-    is a pea sized blob of spf enough | still covered by the afternoon
-    how do i get sunscreen through a beard | do i have to wash sunscreen off
-    does sunscreen work straight away | how do i reapply when im sweaty | do i rub it in fully
-    is a pea size enough spf | put spf on at 7am, am i still covered at lunch
-    do i really have to reapply every 2 hrs | how long before the beach do i put sunscreen on
-    how do people reapply during the day | do i redo it every two hours indoors
-    how many fingers of spf | does it need time to sink in before the sun
-    do i put it on my eyelids | how do i top up at work | spray sunscreen, how much
-    does sweat wash it off | do i reapply after washing my face
-    do i need to put more on if i go out at lunch`,
-  sunburn: `
-    got burnt at the beach | my nose is peeling after a day in the sun | what soothes sunburn
-    bright red shoulders from yesterday outside | caught the sun badly on holiday
-    how long until a burn fades | is aftersun any use | forgot sunscreen and now im bright red
-    burnt my neck golfing | does aloe help a burn | should i peel the skin off
-    face is tight and sore from the sun | how do i make the burn go quicker
-    can i shave over sunburn | forgot suncream yesterday and im glowing red
-    got roasted at a festival, nose is peeling | best thing to put on a sunburned face
-    bit pink after being outside | caught too much sun, what now
-    face is red from a day at the cricket | best thing for burnt skin
-    will my burn turn into a tan | peeling after holiday | forehead got scorched
-    should i stop my treatment while burnt | back of my neck got torched at the weekend`,
+    using differin at night and bp wash in the morning, too much?
+    can i do glycolic and retinol the same night | bp in the am and differin in the pm ok?
+    can azelaic be layered with adapalene | niacinamide with vitamin c, heard they cancel out
+    using aha bha and retinol all together, bad idea?
+    i have a drawer full of acids and serums, which ones fight each other
+    can two exfoliants go in one routine | how do i fit both retinol and bha in a week
+    is it ok to use more than one active`,
 };

@@ -15,7 +15,13 @@ export const OTHER_EXAMPLES = {
     list my night routine | what active am i using | how come i got azelaic acid
     what did you set me up with | what am i doing this evening | do i use my treatment today
     is my routine different now | whats first when i get up
-    what was the third thing i use in the morning | why dont i have a retinol`,
+    what was the third thing i use in the morning | why dont i have a retinol
+    how many steps have i got in the evening | what products did you pick for me
+    why am i not on peptides | run me through my morning steps
+    did you change anything in my routine | whats on for tonight | what have you got me using
+    talk me through bedtime | is tonight a rest night | whats the third step for me
+    which sunscreen did you choose | am i meant to use the gel today
+    how come theres no serum in mine | whats left for me to do in the morning`,
   my_scan: `
     what does my scan say | explain my score | why is my hydration number low
     did i improve since the last photo | what was my lowest score | what did the camera find
@@ -25,10 +31,14 @@ export const OTHER_EXAMPLES = {
     what were my results | which area did i do worst in | did it find any redness
     when did i last scan | why did my number go down | is my skin score any good
     how was my hydration | whats the weakest bit of my results | did my clarity go up
-    what was my overall | what should i work on based on my last scan
-    which was my worst category | how come my score is so low
-    what did the scan think of my spots | am i scoring higher than before
-    what is a good overall score | what do my scan numbers mean`,
+    what was my overall | what should i work on based on my last scan | which was my worst category
+    how come my score is so low | what did the scan think of my spots
+    am i scoring higher than before | what is a good overall score | what do my scan numbers mean
+    how did my last scan go | when did i last take a scan | how accurate is the face scan
+    whats my hydration number | which area did i do best on in the photo
+    is 68 a good overall score | what does evenness mean on my results | what did the photo show
+    did the app spot any acne | how did i score | whats dragging my number down
+    is my texture better than last time | what came up in my analysis`,
   my_progress: `
     how long is my streak | what level am i | how much xp do i have | how have my check ins been
     am i being consistent | how am i doing | what is my record | did i miss any days
@@ -39,7 +49,12 @@ export const OTHER_EXAMPLES = {
     am i on a streak | hows my skin been this week according to my check ins
     how many points till i level up | whats my level | have i checked in much this week
     how many days straight is it now | am i close to levelling up | what did i log yesterday
-    how often did i tag breakout | what is my best run so far | did i break my streak`,
+    how often did i tag breakout | what is my best run so far | did i break my streak
+    how often did i log irritation | how many days did i miss this month
+    what have my check ins been like | am i getting anywhere | have i been consistent
+    how long have i been going | whats my longest stretch | have i slacked lately
+    how did i rate my skin this week | have i kept it up | what was my skin feel yesterday
+    hows my record looking`,
   my_profile: `
     what is my skin type | which concerns did i choose | what budget did i set
     what do you know about me | what is my monk tone | show my quiz answers
@@ -49,7 +64,11 @@ export const OTHER_EXAMPLES = {
     what concerns have i got listed | which price range am i on | am i set to low budget
     what did i say my main problem was | what skin tone do you have for me
     what budget do you have me on | what type did i pick | what number tone am i
-    which issues am i signed up for | what did i pick for concerns`,
+    which issues am i signed up for | what did i pick for concerns | what age range did i enter
+    what price range did i say | how do i change my skin type in here | remind me of my quiz answers
+    am i down as sensitive | what did i say about myself at the start
+    what have you got down for my skin | am i on the cheap tier | which tone do i have saved
+    what am i trying to fix according to the app | did i tick wrinkles`,
   off_topic: `
     what is the capital of peru | give me a pasta recipe | should i buy bitcoin | tell me a joke
     my car wont start | how do i build bigger arms | recommend a good film
@@ -80,11 +99,11 @@ export const OTHER_EXAMPLES = {
     my back hurts from sitting | whats the best brand of headphones
     how often should i change my oil | how do i stop snoring
     how do i remove a scratch from my phone screen | where should i go on holiday
-    cheap flights to spain | how do i make friends in a new city
-    whats better xbox or playstation | should i text my ex | order me a pizza | whats 15% of 80
-    recommend me a book | how do i unclog a toilet | whos gonna win the super bowl
-    best protein powder flavour | how do i get better at chess | should i get a mortgage or rent
-    whats a good wine with steak | how to fix a flat bike tire | i have a cough what should i take
+    cheap flights to spain | how do i make friends in a new city | whats better xbox or playstation
+    should i text my ex | order me a pizza | whats 15% of 80 | recommend me a book
+    how do i unclog a toilet | whos gonna win the super bowl | best protein powder flavour
+    how do i get better at chess | should i get a mortgage or rent | whats a good wine with steak
+    how to fix a flat bike tire | i have a cough what should i take
     what colour tie goes with a navy suit | how do i wash a wool jumper | make me a workout plan
     how do i grow tomatoes | is it going to rain | best way to learn spanish
     whats the tallest mountain | how do i get bigger shoulders | best pizza in chicago
@@ -94,11 +113,25 @@ export const OTHER_EXAMPLES = {
     how much should i squat | what is a productive way to start the day | best study routine
     good bedtime for a toddler | how do i meditate | what is the best car wax
     remove a stain from a sofa | why is the sky blue | what is your favourite colour
-    how do i get a girlfriend | fix my excel formula | what is the news today
-    how do i get taller | best deodorant | is coffee bad for your heart
-    what shoes go with chinos | how do i quit my gym membership | what is a good stock to buy
-    who sang this song | how do i cure a cast iron pan | whats the best way to cook steak
-    help me plan a stag do | why is my wifi slow | whats the population of canada
-    best budget running shoes | how do i get rid of a headache | can you write my best man speech
-    how do i get abs fast`,
+    how do i get a girlfriend | fix my excel formula | what is the news today | how do i get taller
+    best deodorant | is coffee bad for your heart | what shoes go with chinos
+    how do i quit my gym membership | what is a good stock to buy | who sang this song
+    how do i cure a cast iron pan | whats the best way to cook steak | help me plan a stag do
+    why is my wifi slow | whats the population of canada | best budget running shoes
+    how do i get rid of a headache | can you write my best man speech | how do i get abs fast
+    how do i condition leather boots | best way to get rid of rust spots on my car
+    how to clean a cast iron pan | how to lose belly fat | my knee clicks when i squat
+    my mate owes me money what do i do | plan 3 days in lisbon | how do i unlock skins in fortnite
+    whats the capital of peru | whats 15% of 240 | what shoes go with a navy suit
+    how do i whiten my teeth | whats the weather tomorrow | recommend me a netflix show
+    best budget headphones | is bitcoin going up | how do i cook chicken thighs with crispy skin
+    how do i get a sweat stain out of a cap | whats the best sunroof sealant | my cat has fleas
+    how do i get better sleep | recommend a beer | how to peel a mango | why is my bread so dry
+    how do i sharpen a kitchen knife | whats a good gift for my dad
+    how do i deal with a toxic boss | best way to wash a car | can you book a flight
+    what is my ip address | how do i grow my youtube channel | whats the best phone case
+    how do i stop biting my nails | i have heartburn after eating | is it legal to park here
+    what order should i watch star wars | how do i patch drywall | which motor oil is best in winter
+    how much water should a fern get | how to get rid of hiccups
+    whats a good hairstyle for thick hair`,
 };

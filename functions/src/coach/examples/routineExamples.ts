@@ -1,4 +1,26 @@
 export const ROUTINE_EXAMPLES = {
+  ingredient_safety: `
+    are parabens dangerous | is fragrance bad for skin | should i avoid alcohol in products
+    are the chemicals in sunscreen toxic | is natural skincare safer
+    what does non comedogenic mean | are sulfates harmful | what should i watch out for on a label
+    do sunscreen chemicals affect hormones | are silicones bad for pores | is this ingredient safe
+    which ingredients clog pores | is denatured alcohol drying | do i need fragrance free
+    are essential oils irritating | is mineral oil bad | is clean beauty a real thing
+    does skincare lower testosterone | is it bad if alcohol is the second ingredient
+    heard sunscreen chemicals mess with your hormones
+    are there any ingredients men should stay away from | whats wrong with parabens
+    how reliable are comedogenic scores | is shea butter pore clogging
+    are those ingredient checker apps right | is aluminium in products harmful
+    does skin absorb chemicals | what does hypoallergenic mean
+    is unscented the same as fragrance free | are preservatives bad | is talc safe
+    which ingredients are red flags | is propylene glycol safe | what does dermatologist tested mean
+    app says my moisturiser is toxic, should i worry | is dimethicone going to suffocate my pores
+    do silicones suffocate your skin | is natural skincare safer than chemicals
+    are essential oils in a face cream a red flag | are parabens actually bad
+    alcohol denat is 2nd on the label, problem? | what does non comedogenic even mean
+    the smell of this aftershave takes my breath away, is fragrance bad
+    an app says my cream is toxic, should i bin it | are long ingredient names bad
+    is paraffin in creams harmful | do skincare chemicals get into your blood | is limonene bad`,
   routine_basics: `
     never done skincare, where do i start | what is the bare minimum | give me a simple routine
     what products does a guy actually need | total beginner here | i only have two minutes a day
@@ -14,13 +36,18 @@ export const ROUTINE_EXAMPLES = {
     explain skincare to a complete idiot | no clue what any of these products are for
     is there a guide for beginners | what kind of products do i need | its all so confusing
     ive only used soap my whole life, teach me | whats the least i can get away with
-    can you make me a starter kit | do men even need skincare
-    how do i get better skin in general | is once a day enough
-    rate my routine, just wash and moisturise | what should i be doing every day
-    teenager wanting a first routine
+    can you make me a starter kit | do men even need skincare | how do i get better skin in general
+    is once a day enough | rate my routine, just wash and moisturise
+    what should i be doing every day | teenager wanting a first routine
     im a 40 yr old man who has never done anything, whats step one
-    can someone just tell me what to do morning and night
-    what do i actually need vs what is fluff`,
+    can someone just tell me what to do morning and night | what do i actually need vs what is fluff
+    i work night shifts, when do i do am and pm | what do i pack for a week away, hand luggage only
+    is 10 steps too many | do i really need to do stuff both morning and night
+    i have 2 minutes in the morning, what matters most
+    i want to start taking care of myself, face wise | whats the 80/20 of skincare
+    too lazy for all this, whats the one thing | total noob, point me in the right direction
+    how do i make it a habit | do guys really need all this | whats a solid daily regimen
+    i keep forgetting to do it at night`,
   application_order: `
     what goes on first | serum before or after moisturiser | does sunscreen go last
     how long do i wait between steps | what is the right sequence | how do i layer all this
@@ -35,9 +62,15 @@ export const ROUTINE_EXAMPLES = {
     i have a niacinamide serum and moisturiser, which one first | which product follows which
     does spf go on top of everything or underneath | products ball up when i put them on
     what step is serum | do i let each one dry | when in the routine does sunscreen go
-    what do i apply straight after washing | can i mix them all in my hand
-    why do my products pill | is moisturiser the last thing at night
-    shower first or skincare first | do i need to wait after serum or just slap the next thing on`,
+    what do i apply straight after washing | can i mix them all in my hand | why do my products pill
+    is moisturiser the last thing at night | shower first or skincare first
+    do i need to wait after serum or just slap the next thing on
+    serum then cream or cream then serum | ive got 4 bottles and no idea what sequence they go in
+    spf goes on top of the moisturiser right? | does differin go under or over lotion
+    little eraser crumbs come off my face when i rub in the last step
+    how long to wait between each layer | where in the lineup does an oil go
+    face wash, toner, spf, lotion. correct? | should the medicated gel touch bare skin
+    does it matter which one i put on last | do i do skincare before or after brushing and showering`,
   cleansing: `
     how often should i wash my face | is bar soap ok | can i use shower gel on my face
     hot or cold water | which face wash should i get | is water alone enough
@@ -52,13 +85,22 @@ export const ROUTINE_EXAMPLES = {
     is dove soap alright for the face | should i be using a washcloth or just hands
     is it bad to wash with cold water only | i wash my face 4 times a day, too much?
     do men need face wash or is shower gel fine | how many seconds should i wash for
-    could hard tap water be the problem | is it bad to not wash my face
-    do i rinse with cold water | what ph should a cleanser be | does cleanser need to foam
-    is shampoo running on my face bad | how to wash properly | is it ok to only wash at night
-    do shower filters help skin | how often should i shower | is a gentle cleanser enough
-    should i rub or pat with the towel | is it gross that i dont use face wash
-    shower water or sink water for the face, does it matter
-    my face wash has little beads and leaves me tight, should i change it`,
+    could hard tap water be the problem | is it bad to not wash my face | do i rinse with cold water
+    what ph should a cleanser be | does cleanser need to foam | is shampoo running on my face bad
+    how to wash properly | is it ok to only wash at night | do shower filters help skin
+    how often should i shower | is a gentle cleanser enough | should i rub or pat with the towel
+    is it gross that i dont use face wash | shower water or sink water for the face, does it matter
+    my face wash has little beads and leaves me tight, should i change it
+    are face wipes ok when im too tired | foaming or cream wash for me
+    face feels squeaky and tight after washing, thats good right
+    can i use my shower gel on my face | is just water enough in the morning
+    does sunscreen come off with normal face wash | do i need to double cleanse
+    am i hurting my skin by washing 3 times a day | is it bad to wash my face in the shower
+    i use dove bar on everything, problem? | does the ph of a wash matter
+    do you pat or air dry your face | is not washing your face at all better
+    whats the right way to clean my face
+    how do i get grime off my face after a day in the workshop
+    softer water made my skin better on holiday why`,
   moisturiser: `
     do i need moisturiser if im oily | which moisturiser should i buy | gel or cream
     moisturiser feels greasy | can body lotion go on my face | how much cream do i use
@@ -70,11 +112,17 @@ export const ROUTINE_EXAMPLES = {
     something light for summer that doesnt feel like a mask | is aveeno lotion fine for face
     why moisturize if my face isnt dry | moisturiser recs for combination skin
     can you over moisturise | what does moisturiser even do | why does cream just sit on my face
-    can i skip moisturiser | good face cream for winter
-    do i need different ones for day and night | moisturiser that isnt shiny | is one pump enough
-    should i moisturise my body too | what should i look for in a moisturiser
-    do i put moisturiser on if im just staying home
-    hate the feeling of cream on my face, alternatives?`,
+    can i skip moisturiser | good face cream for winter | do i need different ones for day and night
+    moisturiser that isnt shiny | is one pump enough | should i moisturise my body too
+    what should i look for in a moisturiser | do i put moisturiser on if im just staying home
+    hate the feeling of cream on my face, alternatives?
+    will my skin get lazy if i moisturise daily | how much moisturiser per go
+    can i just use body lotion on my face | should i let my face air out at night with nothing on it
+    is nivea in the blue tin fine for face | does my skin need to breathe overnight
+    all these options make me dizzy, just tell me a moisturiser
+    whats a light daily lotion for the face | is it bad to never moisturise
+    gel or cream for summer | whats the point of face cream
+    my lotion just sits on top and doesnt sink in | something hydrating that isnt shiny`,
   skin_type: `
     how do i work out my skin type | am i oily or combination | oily nose but dry cheeks
     dry versus dehydrated | can skin type change | how would i know if my skin is sensitive
@@ -84,7 +132,12 @@ export const ROUTINE_EXAMPLES = {
     some days im oily some days dry, what am i | how can i tell if i have sensitive skin
     what are the skin types | is my skin dry or just dehydrated
     oily in summer dry in winter, which am i | does skin type matter
-    is mens skin different from womens | how do people know what their skin type is`,
+    is mens skin different from womens | how do people know what their skin type is
+    greasy nose but dry cheeks what is that | how do i know if i count as sensitive
+    can your skin type change as you get older | how do i work out what kind of skin i have
+    is mens skin really different from womens | oily and flaky at the same time how
+    not sure if im oily or just dehydrated | forehead shines but the rest flakes
+    what category is my face`,
   results_timeline: `
     how long until i see a difference | three weeks and nothing has changed
     when does this start working | how long should i give a product | is it too early to give up
@@ -97,8 +150,15 @@ export const ROUTINE_EXAMPLES = {
     how many weeks until adapalene works | can skin build a tolerance to products
     it worked at first then stopped working | how long to trial something new
     when should i expect changes | two months and still the same | does skincare even work
-    how fast will i notice anything | have i hit a plateau
-    do products lose their effect over time | how long do i stick with something before calling it`,
+    how fast will i notice anything | have i hit a plateau | do products lose their effect over time
+    how long do i stick with something before calling it
+    if i stop will everything go back to how it was
+    how long should i give a product before binning it | when will i actually see a difference
+    progress seems to have stalled after a good first month
+    2 weeks in and nothing, is this a waste of time | how many weeks is a fair trial
+    been at it a month, should i see something by now | why is this taking so long
+    how do i know if a product is doing anything | do i have to keep this up forever
+    it worked at first and now it doesnt`,
   product_choice: `
     is expensive skincare better | cheapest products that work | is cerave a good brand
     can i use my girlfriends products | are mens products different
@@ -106,18 +166,22 @@ export const ROUTINE_EXAMPLES = {
     supermarket stuff good enough | im broke, what should i buy
     is the fancy stuff really better than nivea | i have 20 dollars, what do i get
     cerave or cetaphil | is the ordinary any good | are subscription kits for men worth it
-    how do i pick a product | do i need to switch products now and then
-    is korean skincare better | are tiktok products overhyped | medical grade versus drugstore
-    which brands do you trust | is la mer really better than nivea
-    ive got 20 quid, what do i get | are mens skincare lines a scam | whats a decent cheap brand
-    is kiehls worth the money | do i need the pricey stuff or is supermarket ok
-    can a guy use womens moisturiser | is stuff aimed at guys any different
-    is it worth paying more | where should i buy skincare | are amazon products fake
-    best value brand | do you get what you pay for | how much should a routine cost
-    is lumin or tiege hanley worth it | can i trust reviews | student budget, what brands
-    are all in one products any good | is the own label version identical
-    is bulldog any good or just marketing | whats the best bang for buck
-    should i just nick my wifes stuff`,
+    how do i pick a product | do i need to switch products now and then | is korean skincare better
+    are tiktok products overhyped | medical grade versus drugstore | which brands do you trust
+    is la mer really better than nivea | ive got 20 quid, what do i get
+    are mens skincare lines a scam | whats a decent cheap brand | is kiehls worth the money
+    do i need the pricey stuff or is supermarket ok | can a guy use womens moisturiser
+    is stuff aimed at guys any different | is it worth paying more | where should i buy skincare
+    are amazon products fake | best value brand | do you get what you pay for
+    how much should a routine cost | is lumin or tiege hanley worth it | can i trust reviews
+    student budget, what brands | are all in one products any good
+    is the own label version identical | is bulldog any good or just marketing
+    whats the best bang for buck | should i just nick my wifes stuff
+    is korean stuff better than western | is cerave or cetaphil better | got 30 bucks, what do i buy
+    do all my products need to be the same brand
+    the acne tablets are hard to swallow price wise, cheaper options? | is aldi skincare any good
+    which brands are legit and not just marketing | is aesop worth it
+    where should i splurge and where save | is bulldog decent`,
   product_storage: `
     does moisturiser expire | can i use out of date sunscreen | should i keep serum in the fridge
     my cream smells funny | how long does it last once opened | left my products in a hot car
@@ -126,10 +190,14 @@ export const ROUTINE_EXAMPLES = {
     what does 12m on the jar mean | two year old sunscreen, bin it | serum changed colour
     my parcel froze in the post | when should i throw things out | are jars unhygienic
     is the bathroom a bad place to keep this stuff | does retinol go bad
-    my moisturiser is like 3 yrs old, ok? | is expired stuff harmful
-    how do i know it has gone off | cream has split | does heat ruin products
-    can i decant into travel bottles | how long does sunscreen keep
-    unopened for three years, still fine | moisturiser was left open all week, is it ruined`,
+    my moisturiser is like 3 yrs old, ok? | is expired stuff harmful | how do i know it has gone off
+    cream has split | does heat ruin products | can i decant into travel bottles
+    how long does sunscreen keep | unopened for three years, still fine
+    moisturiser was left open all week, is it ruined | moisturiser has gone watery and smells funny
+    left my stuff in a hot car all weekend, ruined? | should i keep my serums in the fridge
+    does face wash go off | how long is an opened tube good for | found an old jar from 2021
+    my cream froze in the van | are tubs unhygienic compared to pumps
+    can i decant into travel pots | theres no date on the bottle`,
   optional_products: `
     is toner necessary | are clay masks worth it | what is a serum and do i need one
     do led masks work | is gua sha a scam | should i get a facial | what is an essence
@@ -139,133 +207,14 @@ export const ROUTINE_EXAMPLES = {
     are face mists useful | is an electric cleansing gadget worth it
     gf bought me a jade roller, legit? | what does toner even do
     do i need all these serums and essences | how often should i do a clay mask
-    is a face serum necessary or a gimmick | how often can i use a clay mask
-    is a pore mask useful | what is the point of essence | should i buy a microcurrent device
+    is a face serum necessary or a gimmick | how often can i use a clay mask | is a pore mask useful
+    what is the point of essence | should i buy a microcurrent device
     is a professional facial worth it | do i need a separate night serum | what is toner for
     is rose water spray pointless | is primer a thing for men | is a toner just expensive water
-    wife wants me to do sheet masks with her, any benefit`,
-  diet_lifestyle: `
-    does milk cause pimples | will drinking more water help my skin | whey protein and breakouts
-    does stress affect skin | what should i eat for better skin | is vaping bad for my face
-    does alcohol age you | do collagen supplements work | does lack of sleep show on your skin
-    is sugar bad for acne | do energy drinks mess with skin | does masturbating cause spots
-    breaking out on a bulk | does pizza give you pimples | will quitting smoking help my skin
-    does coffee dry you out | which vitamins help skin | is zinc good for acne
-    exam stress is ruining my face | does going dairy free work | does gut health matter for skin
-    how many hours of sleep for good skin | does weed affect skin
-    do energy drinks mess with your skin | breaking out since i started bulking on shakes
-    does jerking off cause pimples | will cutting out sugar clear my skin
-    how much water should i drink for good skin | does eating nuts cause breakouts
-    is beer making my skin worse | are there foods that help with oily skin
-    does cigarettes give u wrinkles | do silk pillowcases make a difference
-    how often should i change my pillowcase | i quit dairy and it helped, can i go back
-    does greasy food make skin greasy | does fasting help skin | are eggs bad for acne
-    is nofap good for skin | what lifestyle changes help most | do probiotics clear skin
-    does sleeping position matter | is gluten linked to spots | will losing weight change my skin
-    does pollution affect skin | is fish oil good for skin | late nights and bad skin
-    anyone actually notice a difference quitting booze | do multivitamins do anything for skin
-    i sleep 5 hrs a night, is that why my skin sucks`,
-  exercise_sweat: `
-    wash my face before or after the gym | sweat makes me break out | spots where my helmet sits
-    chlorine ruins my skin | is the sauna good for skin | cant shower after training
-    skincare for runners | i sweat all day at my job | spots under my hard hat
-    is sweating good for pores | should i moisturise before a workout
-    i train twice a day, how often do i wash | sea water and my skin
-    rugby and no shower until home | does exercise improve skin | face itches when i sweat
-    breakouts from wrestling mats
-    play rugby twice a week and cant shower til i get home, problem?
-    forehead breaks out where my hard hat sits | is it bad to let sweat dry on my face
-    do i wash my face before lifting | skin breaks out when i train more
-    should i wear sunscreen running | wipe or wash after cardio | gym mats and spots
-    cycling helmet strap gives me spots | is steam room good for pores
-    protect skin from pool water | sweaty job in a kitchen
-    i cycle to work and arrive sweaty, should i rewash`,
-  home_remedies: `
-    does toothpaste work on spots | lemon juice to lighten marks
-    can i use coconut oil on my face | honey mask from the kitchen | apple cider vinegar as toner
-    rubbing ice on my face | any natural cures | my nan swears by baking soda
-    tiktok says rub banana peel on it | is aloe from the plant ok | does rice water work
-    olive oil as moisturiser | is witch hazel good | diy mask ideas | garlic on a pimple
-    is beef tallow legit | dunking my face in ice water | rubbing alcohol on spots
-    crushed aspirin paste | my mum says put sudocrem on it
-    saw a tiktok about rubbing banana peel on your face
-    is honey antibacterial enough to treat spots | can i make my own face mask
-    does putting ice on your face do anything | heard apple cider vinegar cures acne
-    what is witch hazel for | is yoghurt good on your face | does salt water dry out spots
-    can i use hydrogen peroxide on pimples | natural alternatives to products
-    does green tea on the face work | is jojoba oil good | does urine or saliva cure spots
-    potato slices for marks | is rosehip oil any good | can i put hand sanitiser on a zit
-    my barber says put lemon on the dark bits | is plain aloe gel enough as a moisturiser`,
-  shaving_technique: `
-    how do i shave properly | with or against the grain | electric or blade
-    how often do i swap my razor | shave before or after showering | i always nick my chin
-    is foam or gel better | is shaving daily bad | how do i get a closer shave
-    first time shaving, talk me through it | is a safety razor worth it | do more blades help
-    does shaving make it grow faster | how do i shave over spots | can i shave with just soap
-    is pre shave oil needed | how to get rid of five o clock shadow | how do i clean my razor
-    shaving my chest | wet or dry shave | how do i stop missing bits under my jaw when shaving
-    are 5 blade razors a con | cartridge vs double edge | should i shave up or down on my neck
-    hot or cold water for shaving | how long does a razor blade last | best way to shave with acne
-    how do i shave around pimples | my razor tugs and pulls | trimmer or razor for a clean look
-    morning or night shave | how to map hair growth | is a shaving brush worth it
-    can i use conditioner to shave | how do i shave my adams apple
-    thick stubble blunts every blade | which shaving soap is least drying
-    should i exfoliate before a shave | do i shave every day or every other
-    why do i still have a shadow right after shaving | is it bad to shave with no cream
-    thinking of switching to electric, pros and cons`,
-  razor_bumps: `
-    bumps on my neck after shaving | hairs keep growing into my skin
-    curly beard hair gives me ingrowns | how do i get a trapped hair out
-    barber leaves me with bumps | little spots come up two days after i shave
-    which razor stops ingrown hairs | ingrowns all along my jaw | hair stuck under the skin
-    shaving gives me whiteheads | should i tweeze an ingrown | job makes me shave and i get bumps
-    bumps at the back of my head after a fade | does tend skin work | will laser stop ingrowns
-    black guy, neck gets covered in bumps whenever i use a blade
-    theres a hair stuck under the skin on my jaw
-    get these painful little bumps on my throat from shaving | how do black men avoid shave bumps
-    hairs grow inwards on my neck | how to free an ingrown | lumps with a hair inside
-    ingrown hairs in my beard | coarse curly hair and bumps under my chin
-    ingrowns after manscaping | what clears shaving bumps fast | does waxing cause fewer ingrowns
-    army makes me shave daily and my neck is a bumpy mess`,
-  razor_burn: `
-    my neck is on fire after a shave | red and sore every time i shave
-    how to soothe shaving rash | face stings for hours after the razor
-    shaving leaves my skin irritated | how long does razor burn last
-    neck is red raw after shaving | itchy rash after i shave | how to stop the sting after shaving
-    red dots on my neck from the razor | electric shaver irritates my neck
-    sensitive skin hates shaving | neck looks like raw meat after shaving
-    why does my face burn after i shave | is aftershave actually needed
-    which aftershave wont sting | balm or splash after shaving | what goes on my face post shave
-    why does aftershave burn | skin hates me every time i shave | does alum help irritation
-    blotchy neck after the razor | aftershave for sensitive skin
-    face is red and angry for hours after a shave`,
-  beard_care: `
-    my beard is so itchy | do i need beard oil | flakes falling out of my beard
-    how do i moisturise under facial hair | beard feels wiry | can i shampoo my beard
-    my beard is patchy | growing stubble out and it is scratchy | spots under my moustache
-    itch while growing it out | beard dandruff on my shirt | how to soften a beard | oil or balm
-    how often to wash a beard | does minoxidil grow a beard | how do i get products under my beard
-    can i use face wash on my beard | should i brush my beard
-    girlfriend says my stubble is rough
-    skin underneath the beard is dry as hell and snowing on my shirt
-    two weeks into growing it out and the itch is unreal | beard smells and feels like straw
-    any point in beard conditioner | how do i care for the skin below my beard
-    do i moisturise with a beard | what does beard oil actually do | beard is dry and brittle
-    how to keep a beard clean | skincare with a full beard | does trimming help it grow
-    can i use hair conditioner on my beard | moustache area is flaky
-    my beard hides a load of dead skin, gross. fix? | is it ok to never wash a beard`,
-  bald_scalp: `
-    just shaved my head, what now | my bald head is shiny | do i put sunscreen on my scalp
-    what do bald guys wash their head with | dry skin on my dome
-    thinning on top and it burns in the sun | bumps after shaving my head
-    how do i look after a shaved head | flaky after i buzzed my hair off
-    do i still need shampoo with no hair | moisturiser for my head | spots on my scalp
-    going bald, how do i protect the top | razor on my head every other day
-    bicd my head last week and its flaky and shiny
-    hairs gone on top, do i just treat it like forehead now
-    shaved head guy here, what do i put on it | does a bald head need moisturiser
-    is my scalp like the rest of my skin | do i use face wash on my bald head
-    how to make my head less shiny | sun protection for a receding hairline
-    oily scalp with no hair | can retinol go on my scalp | newly bald, what routine
-    started shaving my head, do i need special products`,
+    wife wants me to do sheet masks with her, any benefit | is a charcoal mask doing anything
+    are led masks a gimmick | gua sha for jawline? | whats an essence | does a guy need a serum
+    sheet masks worth it? | do i need toner | do i need a face mist
+    is a professional facial worth the money | are those high frequency wands real
+    whats astringent for | is tinted moisturiser or bb cream ok for guys | do neck creams matter
+    is a facial steamer useful`,
 };

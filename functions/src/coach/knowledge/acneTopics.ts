@@ -13,15 +13,28 @@ export const ACNE_TOPICS = {
     why: "Spots form when oil (sebum) and dead cells block a pore and bacteria inflame it. Hormones and genetics set the tendency, so it isn't about being dirty.",
     details: [
       [
+        '(sun|sunlight|tanning) ~ (help*|dry|dries|clear*|good)',
+        'Sun does not clear acne. A tan hides it for a while, then marks turn darker and spots often come back worse.',
+      ],
+      [
+        '(one|left|right) (side|cheek)',
+        'Spots on one side often come from friction: your phone, pillow or a hand you lean on. Keep those clean and off your face.',
+      ],
+      [
+        '(im|at) [3-6]\\d',
+        'Acne can start or return in adulthood, driven by hormones, stress or a new product, and the usual treatments still work.',
+      ],
+
+      [
         'hormon*, testosterone, trt, steroids?, androgens?, puberty',
         'Hormones called androgens, including testosterone, make skin produce more oil (sebum), which blocks pores. That is why puberty, testosterone therapy and steroids can all bring on acne.',
       ],
       [
-        'shampoo, conditioner, pomade, hair (gel|wax|products?|clay), hairline',
+        'shampoo, conditioner, pomade, hair (gel|wax|products?|clay|oil|spray), hairline',
         'Hair products can cause spots along the hairline and forehead. Rinse shampoo off fully, wash your face last, and swap oily waxes for water-based, non-comedogenic ones.',
       ],
       [
-        'overnight, tomorrow, tonight, fast, quick*, asap, (a|one|small|big|single) (pimple|zit|spot)',
+        'overnight, tomorrow, tonight, fast, quick*, asap, (?<!never had )(a|one|this|another|small|big|single) (pimple|spot)',
         'For a single spot, cover it with a hydrocolloid patch and leave it alone. A dab of benzoyl peroxide can shrink it within a few days.',
       ],
       [
@@ -41,6 +54,12 @@ export const ACNE_TOPICS = {
         'Adult acne is common, and it responds to the same treatment as teenage acne. Use it over the whole area, and keep going after it clears.',
       ],
     ],
+    exceptions: [
+      [
+        'contagious, catch (it|acne), catching',
+        'Acne is not contagious: you cannot catch it or pass it on.',
+      ],
+    ],
     gentleAdvice:
       'Azelaic acid and niacinamide are the gentle choices for acne. Your skin is better off without benzoyl peroxide, adapalene or salicylic acid.',
     profileNote: { concern: 'acne' },
@@ -56,6 +75,20 @@ export const ACNE_TOPICS = {
       'Azelaic acid and niacinamide help flat red or brown marks. No cream fills a deep dent, so save your money for professional treatment.',
     why: 'Deep inflammation damages collagen, and the skin heals with a dent. Squeezing and waiting to treat both make that more likely.',
     details: [
+      [
+        'peels?',
+        'A professional peel can fade marks and soften shallow scars, but not deep dents. Do not try a strong one at home.',
+      ],
+
+      [
+        'box ?car, ice ?pick, rolling, subcision',
+        'Ice-pick scars are narrow and deep, boxcar scars wide with sharp edges, and rolling scars shallow waves. Each needs a different clinic treatment.',
+      ],
+      [
+        'fill in, ever (go|fade|heal)',
+        'Dents do not fill in by themselves, though they soften with time.',
+      ],
+
       [
         'derma ?(roll|stamp|pen)*, micro ?needl*, rollers?',
         'Professional microneedling can improve pitted scars. Home rollers are too shallow to do much, and can scratch skin or cause infection, especially over active spots.',
@@ -83,7 +116,7 @@ export const ACNE_TOPICS = {
         'Strips and suction tools pull out the top of the plug, which refills in days, and they can irritate skin. Treat them as a temporary fix.',
       ],
       [
-        'filaments?, dirty?, dots, (grey|gray)',
+        'filaments?, dirty?, dots(?! ~ ears?), (grey|gray), stringy, strings?, worms?',
         'Flat grey dots on the nose are usually sebaceous filaments, which are normal oil and not dirt. Blackheads are darker, slightly raised plugs.',
       ],
       [
@@ -107,6 +140,15 @@ export const ACNE_TOPICS = {
     why: 'The back and chest have many oil glands, and sweat, tight clothes and bag straps block them. Showering more does not fix that alone.',
     details: [
       [
+        'reach',
+        'Use a medicated wash or a spray, which reach the whole back, or a long-handled lotion applicator.',
+      ],
+      [
+        'backpack, rucksack, straps?, tight (\\w+ )?(tops?|shirts?)',
+        'Friction and trapped sweat under straps or tight clothes cause these. Loosen them and wash them often.',
+      ],
+
+      [
         'butt*, bum, arse, ass, thighs?',
         'Spots on the buttocks and thighs are usually inflamed hair follicles from sweat and friction. Change out of damp kit quickly and wear looser cotton.',
       ],
@@ -126,6 +168,15 @@ export const ACNE_TOPICS = {
       'Plain patches are all you need for a spot with a head. For a sore one under the skin, try wrapped ice for a few minutes.',
     why: 'Squeezing bursts the pore wall under the skin, so the spot gets redder, lasts longer and is more likely to leave a mark.',
     details: [
+      [
+        '(prevent|avoid|stop) ~ infect*',
+        'Wash your hands and the spot, cover it with a clean patch and leave it alone.',
+      ],
+      [
+        'blind, under the skin, no head',
+        'A spot with no head has nothing to release. Hold a warm compress on it for ten minutes, three times a day.',
+      ],
+
       [
         'popped, squeezed, picked',
         'Now that it is open, wash it gently, cover it with a patch or a little petroleum jelly, and let it heal. Sunscreen helps prevent a mark.',
@@ -152,6 +203,11 @@ export const ACNE_TOPICS = {
     why: 'A new treatment can bring blocked pores that were already forming to the surface all at once, so skin looks worse before it looks better.',
     details: [
       [
+        '(moisturiser|cleanser|sunscreen) ~ purg*, purg* ~ (moisturiser|cleanser|sunscreen)',
+        'A plain moisturiser, cleanser or sunscreen does not cause purging. New spots from one are a breakout, so swap it.',
+      ],
+
+      [
         'worse',
         'Getting worse at first is common with a new treatment, and is called purging. It does not mean you are doing it wrong.',
       ],
@@ -169,6 +225,19 @@ export const ACNE_TOPICS = {
       "That is your prescriber's call. Creams usually come first, then a few months of tablets, with isotretinoin kept for severe or scarring acne.",
     why: 'Prescriptions reach what shop products cannot: they calm deeper inflammation, reduce bacteria or cut oil production.',
     details: [
+      [
+        'online, tele*',
+        'An online service is fine for acne if a registered doctor reviews your photos. Moles need to be seen in person.',
+      ],
+      [
+        '(come|comes|coming) back, relapse',
+        'Acne can return after a course, usually milder. Ask your prescriber about a maintenance cream.',
+      ],
+      [
+        'depress*, mood, mental health',
+        'Mood changes have been reported on isotretinoin, though studies have not shown that it causes them. Tell your prescriber about any at once.',
+      ],
+
       [
         'accutane, roaccutane, isotretinoin',
         'Isotretinoin (Accutane) clears most severe acne in four to six months, under a dermatologist, with blood tests. Expect dry lips and skin, and report side effects or mood changes straight away.',
@@ -188,6 +257,6 @@ export const ACNE_TOPICS = {
         "Don't use a steroid cream on your face unless a doctor tells you to. It can thin skin and make acne or redness worse.",
       ],
     ],
-    profileNote: { subject: 'treatments' },
+    profileNote: { describeTreatments: (names) => `Tell your prescriber that you use ${names}.` },
   },
 } satisfies TopicTable;

@@ -43,6 +43,11 @@ export const CONCERN_TOPICS = {
     why: 'Tight or flaky skin is losing water through its barrier, usually from hot showers, harsh soap, cold air or too much treatment.',
     details: [
       [
+        '(after|from|had|have|with) a cold, tissues, hay ?fever, blowing my nose',
+        'Tissues rub the skin raw, so pat instead of wiping, and dab petroleum jelly around your nostrils.',
+      ],
+
+      [
         'winter, seasons?, seasonal, cold, weather, wind*, heating, humidifier',
         'Go richer in winter and lighter in summer. Cold air, wind and heating dry skin out, so use a thicker cream, and a humidifier if your room is dry.',
       ],
@@ -81,33 +86,17 @@ export const CONCERN_TOPICS = {
     why: 'Oil (sebum) is set mostly by genetics and hormones, and rises with heat. A rich cream adds to it, so go lighter.',
     details: [
       [
-        'blot*, sheets?, papers?, powder',
+        'powder',
+        'A translucent mattifying powder takes shine off for a few hours and does not show. Blot first, then press on a little.',
+      ],
+
+      [
+        'blot*, sheets?, papers?',
         "Blotting papers work: press one on the shiny areas for a few seconds and don't rub. They lift oil without making skin produce more.",
       ],
     ],
     gentleAdvice: 'Niacinamide reduces oil gently, so skip salicylic acid.',
     profileNote: { concern: 'oiliness' },
-  },
-  redness: {
-    summary:
-      'Keep to gentle, fragrance-free products and daily sunscreen. Azelaic acid and niacinamide calm redness. Note your triggers, such as heat, alcohol and spicy food.',
-    how: 'Take away what irritates first: hot water, scrubs, menthol and alcohol aftershave. Then add one calming treatment.',
-    when: 'Use a calming treatment after cleansing, and allow 8 to 12 weeks. See a doctor if the redness is constant or has bumps.',
-    howOften: 'Start a treatment every other day, then daily if it is comfortable.',
-    which:
-      'Azelaic acid 10% is the best first choice, with a ceramide moisturiser and a mineral sunscreen.',
-    why: 'Redness comes from irritation or from blood vessels that widen easily. When it stays on the cheeks and nose it can be rosacea, which a doctor can confirm.',
-    details: [
-      [
-        'rosacea',
-        'Rosacea can be controlled, though not cured. A doctor can confirm it and prescribe if everyday care is not enough.',
-      ],
-      [
-        'capillar*, veins?, vessels?',
-        "Creams can't remove visible blood vessels, but a dermatologist can with laser. You can stop more from appearing.",
-      ],
-    ],
-    profileNote: { concern: 'redness' },
   },
   texture: {
     summary:
@@ -149,6 +138,15 @@ export const CONCERN_TOPICS = {
     why: 'Lines come from repeated expressions and from collagen loss, most of it caused by sun. Age, genetics and smoking do the rest.',
     details: [
       [
+        'collagen (creams?|serums?|moisturiser)',
+        'Collagen creams only moisturise, because collagen is too large to get through the skin.',
+      ],
+      [
+        'crows? feet',
+        "Crow's feet come from smiling, squinting and sun, so wear sunglasses and take sunscreen up to the eye area.",
+      ],
+
+      [
         'botox, fillers?',
         'Botox softens expression lines for three or four months, which no cream matches. See a qualified medical practitioner if you want it.',
       ],
@@ -171,6 +169,15 @@ export const CONCERN_TOPICS = {
       'Your usual moisturiser is fine under the eyes, so an eye cream is optional. Niacinamide helps brown circles.',
     why: 'Skin under the eyes is thin, so blood vessels, pigment and shadows show through, and fluid pools there overnight.',
     details: [
+      [
+        '(regular|normal|usual|face|my|same) moisturiser',
+        'Your usual moisturiser is fine under the eyes, as long as it does not sting.',
+      ],
+      [
+        'hollow*, sunken, tear troughs?',
+        'Hollows are a shadow from the shape of your face, which no cream fills. A doctor can advise on filler.',
+      ],
+
       [
         'eye (creams?|serums?|gels?)',
         'An eye cream is optional: most are moisturiser in a smaller jar. Your usual one works if it does not sting.',
@@ -198,57 +205,6 @@ export const CONCERN_TOPICS = {
         "A cold sore usually clears in ten days, and a pharmacist can offer an antiviral cream. Don't shave over it or share balm.",
       ],
     ],
-    profileNote: { subject: 'treatments' },
-  },
-  flaking_conditions: {
-    summary:
-      'Greasy flakes often respond to a dandruff shampoo with ketoconazole or zinc. Dry, itchy patches need a thick fragrance-free moisturiser. See a doctor if it lasts beyond four weeks.',
-    how: "Lather a medicated shampoo on the flaky area for three minutes, rinse and moisturise. Don't scrub or pick the flakes.",
-    when: 'Treat at the first sign of a flare, and pause other treatments on that area until it settles.',
-    howOften: 'Use a medicated shampoo two or three times a week, then weekly to keep it away.',
-    which:
-      'It depends on the flakes: yellowish and oily ones need an antifungal, and dry ones need a ceramide cream.',
-    why: 'Flakes in the brows, scalp or beside the nose are often seborrhoeic dermatitis, a reaction to normal skin yeast. Cold and stress set it off.',
-    details: [
-      [
-        'eczema, atopic',
-        'For eczema, moisturise several times a day, take short lukewarm showers and avoid soap and fragrance. A doctor can prescribe for flares.',
-      ],
-      [
-        'psoriasis',
-        "Psoriasis needs a doctor's treatment, though moisturiser eases the scale. Don't pick, and keep face treatments off the patches.",
-      ],
-    ],
-    profileNote: { subject: 'skinType' },
-  },
-  irritation: {
-    summary:
-      'Stop anything that stings or burns, and use only a gentle, fragrance-free cleanser, moisturiser and sunscreen until your skin barrier recovers. Patch test new products first.',
-    how: 'Strip your routine back and use lukewarm water. Once it has been calm for a week, bring products back one at a time.',
-    when: 'Irritation usually settles in a few days to two weeks. Restart a treatment only when moisturiser no longer stings.',
-    howOften:
-      'Moisturise two or three times a day for now. When you restart a treatment, use it half as often as before.',
-    which:
-      'Choose short ingredient lists with ceramides, glycerin or panthenol, and no alcohol, menthol or essential oils.',
-    why: 'Stinging means something is getting through a weakened barrier, often from too much treatment, scrubbing or fragrance. It is not a sign that a product is working.',
-    details: [
-      [
-        'itchy skin, skin (is |feels )?itchy, stop (the )?itch*',
-        'Hold a cool, damp cloth on it, then moisturise, and try not to scratch. Itch usually means dry or irritated skin.',
-      ],
-      [
-        'patch test*, test ~ (product|first)',
-        'To patch test, put a little on your inner arm twice a day for 7 to 10 days. If nothing reddens or itches, try it on your face.',
-      ],
-      [
-        'normal, supposed to, keep (going|using), push through',
-        'A tingle for a few seconds can be normal with a treatment. Burning, lasting stinging or redness is not, so do not push through it.',
-      ],
-      [
-        'sensitive',
-        'Sensitive skin does best with few products, added one at a time, and no scrubs or alcohol aftershave.',
-      ],
-    ],
-    profileNote: { subject: 'treatments' },
+    profileNote: { describeTreatments: (names) => `Keep your ${names} off your lips.` },
   },
 } satisfies TopicTable;

@@ -13,6 +13,27 @@ export const INGREDIENT_TOPICS = {
     why: 'They are forms of vitamin A that speed up cell turnover and build collagen, which also brings some dryness in the first month.',
     details: [
       [
+        'too (young|old|early|late), what age, at (1|2)\\d',
+        'For lines, you do not need one before your mid to late twenties. For acne, adapalene can be used from age 12.',
+      ],
+      [
+        'prescri*',
+        'Tretinoin needs a prescription from a doctor or dermatologist. Retinol does not, and nor does adapalene 0.1% in the US.',
+      ],
+      [
+        'summer, holiday, vacation, beach',
+        'You can keep using it in summer, at night, with sunscreen every day. Pause it if you get sunburnt.',
+      ],
+      [
+        'retinal',
+        'Retinal is a step stronger than retinol and a step milder than tretinoin. Use only one.',
+      ],
+      [
+        '(under|over|before|after) (or \\w+ )?(my |the )?(lotion|moisturiser|cream)',
+        'It goes on first, on dry skin, with moisturiser over it. If it stings, moisturise first as well.',
+      ],
+
+      [
         'scared, nervous, danger*, safe, side effects?, risks?',
         'Retinoids are well studied and safe for most adults. The usual side effects are dryness and irritation in the first month.',
       ],
@@ -52,6 +73,11 @@ export const INGREDIENT_TOPICS = {
     why: 'It works best on red, inflamed spots, and bacteria do not become resistant to it.',
     details: [
       [
+        '2 5, 10 percent, strength, percent*',
+        'Choose 2.5% for your face. Higher strengths mostly add dryness.',
+      ],
+
+      [
         'danger*, safe, side effects?, risks?',
         'It is safe for most people, and the usual side effects are dryness and redness. Rarely it causes an allergic reaction, so patch test first.',
       ],
@@ -77,6 +103,15 @@ export const INGREDIENT_TOPICS = {
     why: 'It suits oily skin, blocked pores and ingrown hairs, and usually shows results in 6 to 8 weeks.',
     details: [
       [
+        '(cleanser|wash) (vs|versus|or), (vs|versus|or) (a )?(cleanser|wash), leave on',
+        'A leave-on product does more. A cleanser is milder, because you rinse it off.',
+      ],
+      [
+        'enough, strength, percent*, strong',
+        'Between 0.5 and 2% is enough, and 2% is the strongest that is sold for daily care.',
+      ],
+
+      [
         'benzoyl, bp',
         'Salicylic acid is better for blackheads and oil, and benzoyl peroxide for red, inflamed spots. Start with one.',
       ],
@@ -93,6 +128,15 @@ export const INGREDIENT_TOPICS = {
       'Start with 10% L-ascorbic acid in a dark, airtight bottle. Going above 20% only adds sting.',
     why: 'It limits the damage that daylight does and slows extra pigment. It is useful, but optional.',
     details: [
+      [
+        'sting*, gentler, irritat*, burns?',
+        'If it stings, use a lower strength every other day, or a derivative such as sodium ascorbyl phosphate. Niacinamide is gentler still.',
+      ],
+      [
+        'smells?',
+        'A metallic or smoky smell is normal for this serum. Replace it only if it turns dark orange or brown.',
+      ],
+
       [
         'brown, orange, yellow, oxidi*, colou?r',
         'A serum that has turned dark orange or brown has oxidised, so replace it. Keep the next one closed, cool and dark.',
@@ -125,8 +169,13 @@ export const INGREDIENT_TOPICS = {
     howOften: describeActiveFrequency('niacinamide'),
     which:
       'Any simple serum or moisturiser that contains it will do. If a 10% serum stings, use it every other day or choose a weaker one.',
-    why: 'It does a little of everything, and goes with every other treatment.',
-    details: [],
+    why: 'It helps several concerns at once, and goes with every other treatment.',
+    details: [
+      [
+        '10, too strong, bumps, breakouts, sting*, irritat*',
+        'A 10% serum is more than you need, and can sting or bring bumps. If it does, stop for a week, then try 5% or lower.',
+      ],
+    ],
     profileNote: { activeId: 'niacinamide' },
   },
   hydrating_ingredients: {
@@ -139,6 +188,19 @@ export const INGREDIENT_TOPICS = {
       'One moisturiser with glycerin and ceramides covers it, so a separate serum is optional.',
     why: 'Well-hydrated skin feels less tight, shows fewer fine lines and copes better with treatments.',
     details: [
+      [
+        'urea',
+        'Urea draws in water and softens rough skin. Keep to 5% or less on the face, and skip it if you are prone to redness.',
+      ],
+      [
+        'snail',
+        'Snail mucin is a light humectant that hydrates much as glycerin does. Other claims have little evidence.',
+      ],
+      [
+        'squalane',
+        'Squalane is a light oil that softens skin and seals water in. Glycerin draws the water in, so they work well together.',
+      ],
+
       [
         'slug*, vaseline, petroleum, petrolatum, aquaphor',
         'A thin layer of petroleum jelly as your last step at night helps very dry skin. Skip it if you are oily or break out, and never put it over a strong treatment.',
@@ -173,6 +235,15 @@ export const INGREDIENT_TOPICS = {
       'Choose an AHA at 5 to 8% for dry or dull skin, or salicylic acid (BHA) for oily skin and blackheads.',
     why: 'Exfoliating removes dead cells, so skin feels smoother. It is optional, because skin sheds by itself.',
     details: [
+      [
+        'mandelic',
+        'Mandelic acid is one of the gentlest exfoliating acids, because it sinks in slowly.',
+      ],
+      [
+        'dead skin',
+        'Lift dead skin with a mild leave-on exfoliant, not by scrubbing, and moisturise over it.',
+      ],
+
       [
         'mean, means, explain, what is exfoliat*, whats exfoliat*',
         'Exfoliating means removing dead skin cells from the surface, so that skin feels smoother.',
@@ -212,54 +283,5 @@ export const INGREDIENT_TOPICS = {
       ],
     ],
     profileNote: { subject: 'treatments' },
-  },
-  ingredient_safety: {
-    summary:
-      'Regulated cosmetics are safe at the levels used. The usual real problems are irritation or allergy from fragrance, essential oils and drying alcohol. Scan a label to check it.',
-    how: 'Read the first five ingredients, which make up most of the product, and patch test anything new.',
-    when: 'Check a label before you buy, and again if a product stings or breaks you out.',
-    howOften: 'You only need to check once per product, or when its formula changes.',
-    which:
-      'Avoid fragrance if your skin is sensitive, and pore-clogging (comedogenic) oils such as coconut if you get spots.',
-    why: 'Dose matters more than a scary name, and natural does not mean gentle.',
-    details: [
-      [
-        'comedogenic* (ratings?|scores?|scales?|lists?)',
-        'Pore-clogging ratings come mostly from old tests of single ingredients on rabbit ears, so they are only a rough guide to a finished product.',
-      ],
-      [
-        'parabens?, preservatives?, phenoxyethanol',
-        'Parabens are well-studied preservatives, and the evidence shows no harm at cosmetic levels. They rarely cause allergy.',
-      ],
-      [
-        'sulph?ates?, sulfates?, sls',
-        'Sulfates are safe but can be drying, so choose a sulfate-free cleanser if your skin feels tight.',
-      ],
-      [
-        'alcohols?',
-        'Denatured alcohol high on a label can dry skin. Fatty alcohols, such as cetyl and cetearyl, are moisturising and fine.',
-      ],
-      [
-        'fragrance*, parfum, perfume*, scent*, essential oils?',
-        'Fragrance is the most common cause of cosmetic allergy, and does nothing for skin. If yours never reacts, it is fine.',
-      ],
-      [
-        'silicones?, dimethicone, mineral oil',
-        'Silicones and cosmetic mineral oil are safe, and rarely clog pores.',
-      ],
-      [
-        '(non ?)?comedogenic',
-        'Non-comedogenic means made not to clog pores. The term is not regulated, so treat it as a guide.',
-      ],
-      [
-        'oxybenzone, benzene, sunscreens?, spf',
-        'Approved sunscreen filters have no proven harm in people, while UV does. If you would rather avoid them, use mineral zinc oxide.',
-      ],
-      [
-        'natural, organic, clean',
-        'Natural, organic and clean are marketing terms, and do not mean safer. Plant extracts cause plenty of reactions.',
-      ],
-    ],
-    profileNote: { subject: 'skinType' },
   },
 } satisfies TopicTable;

@@ -13,11 +13,12 @@ export const LIFESTYLE_TOPICS = {
     why: 'Food, sleep and stress affect the hormones that drive oil and inflammation, more in some people than others.',
     details: [
       [
-        'pillow*, sheets',
-        'A clean pillowcase matters more than its fabric, so wash it weekly. Silk causes less friction, but is not proven to clear skin.',
+        'creatine',
+        'There is no good evidence that creatine harms skin. Whey protein is the likelier cause of spots.',
       ],
+
       [
-        'whey, protein, creatine, pre ?workout',
+        'whey, protein, pre ?workout',
         'Whey protein is linked to acne in some people, and creatine is not. Try a plant protein for two months and compare.',
       ],
       [
@@ -59,11 +60,18 @@ export const LIFESTYLE_TOPICS = {
     ],
     exceptions: [
       [
+        'pillow*, sheets',
+        'A clean pillowcase matters more than its fabric, so wash it weekly. Silk causes less friction, but there is little evidence that it clears skin.',
+      ],
+
+      [
         'masturbat*, no ?fap, fap*, sex, jerk*, wank*',
         'Sex and masturbation do not cause acne. That is a myth.',
       ],
     ],
-    profileNote: { subject: 'treatments' },
+    profileNote: {
+      describeTreatments: (names) => `Carry on with your ${names} while you try a change.`,
+    },
   },
   exercise_sweat: {
     summary:
@@ -75,6 +83,15 @@ export const LIFESTYLE_TOPICS = {
       'Your usual face wash is enough. With no shower nearby, use micellar water or a fragrance-free wipe.',
     why: 'Sweat does not cause spots by itself, but it irritates and blocks pores when it sits under hats, straps and tight kit.',
     details: [
+      [
+        'no showers?, cant shower, without (a )?shower*',
+        'With no shower, rinse your face at a sink or use micellar water, and wash properly at home.',
+      ],
+      [
+        '(good|bad) for, cause*, clog*',
+        'Sweat neither cleans pores nor blocks them by itself. It irritates when it is left to dry under kit.',
+      ],
+
       [
         'swim*, pool, chlorine, surf*',
         'Chlorine and salt water strip oil from skin. Shower as soon as you get out, and put moisturiser on while you are still damp.',
@@ -132,6 +149,8 @@ export const LIFESTYLE_TOPICS = {
         'Honey, aloe and oatmeal are mild and can soothe, but will not clear acne or marks.',
       ],
     ],
-    profileNote: { subject: 'treatments' },
+    profileNote: {
+      describeTreatments: (names) => `There is better evidence for the ${names} in your routine.`,
+    },
   },
 } satisfies TopicTable;

@@ -11,6 +11,19 @@ export const ROUTINE_TOPICS = {
     why: 'A routine keeps skin comfortable now, and prevents most spots, marks and sun damage later.',
     details: [
       [
+        '(10|ten|\\d) steps?',
+        'More steps do not give better skin, and each adds a chance of irritation. Three or four is plenty.',
+      ],
+      [
+        'morning and (at )?night, twice a day, once a day',
+        'Twice a day is best: the morning protects, and the evening cleans and treats. If you do only one wash, make it the evening.',
+      ],
+      [
+        'pack, luggage, carry on',
+        'Pack small bottles of your usual products rather than trying new ones.',
+      ],
+
+      [
         '(im|youre|are) black, (dark|black|brown) skin*',
         'The basics are the same for every skin tone. On deeper tones, sunscreen and gentle products also help prevent dark spots.',
       ],
@@ -75,6 +88,15 @@ export const ROUTINE_TOPICS = {
     why: 'Cleanser lifts the oil and sunscreen that water leaves behind, so pores stay clear and treatments can work.',
     details: [
       [
+        'squeak*, tight',
+        'A squeaky, tight feeling means that the wash is too harsh and is stripping your skin.',
+      ],
+      [
+        'foam* or, or (a )?foam*, (gel|cream) (or|vs)',
+        'Choose a foaming gel for oily skin, or a cream cleanser for dry or sensitive skin.',
+      ],
+
+      [
         '(hard|tap) water, filters?',
         'The minerals in hard water can leave a drying film, above all with soap. Use a soap-free wash, rinse well and moisturise straight after.',
       ],
@@ -124,6 +146,11 @@ export const ROUTINE_TOPICS = {
     why: 'Moisturiser holds water in and supports the skin barrier, so skin stays comfortable and copes with shaving and treatments.',
     details: [
       [
+        'fragrance*, scent*, perfume*',
+        'Fragrance in a moisturiser is a problem only if it stings or itches, but fragrance-free is the safer choice.',
+      ],
+
+      [
         'break* (me )?out, breakouts, clog*, block*, acne',
         'If you get spots, choose a moisturiser marked non-comedogenic, and avoid coconut oil and cocoa butter.',
       ],
@@ -149,18 +176,41 @@ export const ROUTINE_TOPICS = {
         'Skin does not become dependent on moisturiser. If you stop, it only goes back to how it was.',
       ],
     ],
+    exceptions: [
+      [
+        'breathe?, air out, (bare|nothing on) (\\w+ ){0,2}(night|overnight)',
+        'Skin does not need to breathe: it gets its oxygen from your blood. It loses more water overnight, so moisturise before bed.',
+      ],
+    ],
     profileNote: { stepType: 'moisturiser' },
   },
   skin_type: {
     summary:
       'Wash your face, apply nothing and wait 30 minutes. Shine all over means oily, tightness means dry, a shiny T-zone means combination, and neither means normal.',
-    how: 'A simple test at home tells you your skin type.',
+    how: 'Go by how your bare skin looks and feels, on an ordinary day.',
     when: 'Check on an ordinary day, not straight after shaving, exercise or sun.',
     howOften: 'Check again when the season changes, since skin gets drier in winter and with age.',
     which:
       'Your skin type depends on how much oil you make. If products often sting, it is also sensitive.',
     why: 'Skin type is mostly genetic, and it decides which textures will feel right.',
     details: [
+      [
+        'chang*, older',
+        'Skin type can change: it gets drier with age and in winter, and oilier in heat.',
+      ],
+      [
+        'sensitive',
+        'Your skin is sensitive if products often sting, itch or turn it red, however oily or dry it is.',
+      ],
+      [
+        '(oily|greasy|shiny) (and|but|yet) (flaky|tight|peeling)',
+        'Oily skin that flakes is usually dehydrated, and needs a gentler wash and a light moisturiser.',
+      ],
+      [
+        '(greasy|shiny) ~ dry, dry ~ (greasy|shiny)',
+        'Oily in some places and dry in others is combination skin.',
+      ],
+
       [
         'dehydrat*',
         'Dry skin lacks oil, and dehydrated skin lacks water. Oily skin that feels tight is usually dehydrated, and needs a gentler wash and a light moisturiser.',
@@ -182,6 +232,15 @@ export const ROUTINE_TOPICS = {
     why: 'Skin takes about a month to renew, and the spots you see today began weeks ago.',
     details: [
       [
+        'if i (stop|quit), forever, for life',
+        'If you stop a treatment, skin drifts back over a few months. Two or three nights a week often maintains the result.',
+      ],
+      [
+        '(2|3|two|three|few|couple of) (weeks|days), a week',
+        'That is too soon to tell, so keep going.',
+      ],
+
+      [
         'used to, toleran*, plateau*, (stop*|quit*) working, immune, lose ~ effect*',
         'Skin does not build a tolerance to skincare. When results level off, the product is keeping things steady, or the season or your habits have changed.',
       ],
@@ -191,91 +250,5 @@ export const ROUTINE_TOPICS = {
       ],
     ],
     profileNote: { subject: 'treatments' },
-  },
-  product_choice: {
-    summary:
-      'Ingredients matter more than brand or price. Budget drugstore products often have the same ones as expensive lines, where you mostly pay for packaging and marketing.',
-    how: 'Compare the active ingredient and its strength, then buy the cheapest one that you like using.',
-    when: 'Change a product when it irritates, or has done nothing in 12 weeks. Swap one at a time.',
-    howOften: 'There is no need to rotate products. Skin does not get used to them.',
-    which:
-      'CeraVe, Cetaphil, Vanicream and The Ordinary are reliable and affordable. Each step of your routine lists picks at different prices.',
-    why: 'A higher price can buy a nicer texture, but rarely better results.',
-    details: [
-      [
-        '(for|at|to) (men|guys), mens, womens?, girlfriends?, wifes?, unisex, gender*',
-        "Men's and women's products work the same, and differ mainly in scent and label. Use whichever suits your skin type.",
-      ],
-      [
-        'cheap*, afford*, broke, save money',
-        'Spend first on a sunscreen that you like, and save on cleanser and moisturiser. Each step of your routine lists a lower-priced pick where there is one.',
-      ],
-      [
-        'same brand, (mix*|different) brands',
-        'You can mix brands freely. Products do not need to come from one range.',
-      ],
-      [
-        'korean, k beauty, japanese',
-        'Korean and Japanese products are often light and good value, but you do not need ten steps.',
-      ],
-    ],
-    profileNote: { subject: 'budget' },
-  },
-  product_storage: {
-    summary:
-      'Check the expiry date, or the open-jar symbol: most products last 6 to 12 months once opened. Replace anything that has separated or changed smell or colour.',
-    how: 'Store products closed, somewhere cool, dry and dark, and use clean fingers in jars.',
-    when: 'Throw a product away once it is past its date, or sooner if it seems off.',
-    howOften: 'Go through your products twice a year, and write the opening date on each.',
-    which: 'Sunscreen and treatments are the ones to be strict about, because they stop working.',
-    why: 'Heat, light and air break down active ingredients and preservatives.',
-    details: [
-      [
-        'car, heat, hot, glove ?box',
-        'Heat breaks products down, above all sunscreen, so replace one that has sat in a hot car.',
-      ],
-      ['fridge, refrigerat*', 'A fridge is not needed. A cool, dark cupboard is enough.'],
-      [
-        'looks? (off|weird|funny), smells?, separated, watery, lumpy, mou?ld*',
-        "If it looks or smells different from usual, don't use it. Return it if it is new.",
-      ],
-    ],
-    profileNote: { subject: 'treatments' },
-  },
-  optional_products: {
-    summary:
-      'Toners, masks, essences and gadgets are optional, and most give only a temporary effect. Cleanser, moisturiser, sunscreen and one treatment do the real work.',
-    how: 'Add an extra only for a specific job, after cleansing and before moisturiser, one at a time.',
-    when: 'Consider extras once the basics have been a habit for two or three months.',
-    howOften: 'Once a week is plenty for a mask. An alcohol-free toner can be used daily.',
-    which: 'A clay mask for oil or a hydrating serum for dryness are the most useful extras.',
-    why: 'Extras can feel good, but each adds cost and another chance of irritation.',
-    details: [
-      [
-        'toners?, astringent',
-        "You don't need a toner. Modern cleansers leave nothing for it to fix, and ones with alcohol dry skin out.",
-      ],
-      [
-        'led, red light, light therapy',
-        'LED masks have modest evidence for acne and lines, need months of regular use, and cost a lot.',
-      ],
-      [
-        'masks?',
-        'A mask is a short-lived boost: clay soaks up oil and sheet masks hydrate, for about a day.',
-      ],
-      [
-        'serums?',
-        'A serum is a thin, concentrated treatment. It is worth having only if it targets a concern that you have.',
-      ],
-      [
-        'gua sha, rollers?, massag*',
-        'Rollers and gua sha can ease puffiness for an hour or two, and do not reshape your face.',
-      ],
-      [
-        'concealer, make ?up, foundation, bb cream',
-        'Concealer is fine over sunscreen. Choose a non-comedogenic one and wash it off at night.',
-      ],
-    ],
-    profileNote: { subject: 'order' },
   },
 } satisfies TopicTable;

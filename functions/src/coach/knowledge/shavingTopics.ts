@@ -13,6 +13,15 @@ export const SHAVING_TOPICS = {
     why: 'Most shaving trouble comes from dry hair, a dull blade or pressing too hard, which scrape skin as well as hair.',
     details: [
       [
+        'menthol, scent*, fragrance*',
+        'Menthol and fragrance in shaving products often sting skin and eyes, so switch to a fragrance-free cream.',
+      ],
+      [
+        '(\\d|two|three|five|more|multi) blades?',
+        'More blades shave closer but irritate more. One or two is the best balance.',
+      ],
+
+      [
         '(hot|cold|warm) (or \\w+ )?(water|towel)',
         'Use warm water before and during a shave, and cool water afterwards.',
       ],
@@ -60,6 +69,11 @@ export const SHAVING_TOPICS = {
       'Clippers or a guarded trimmer cause the fewest bumps. Multi-blade razors cause the most, because they cut hair below the surface.',
     why: 'Razor bumps are ingrown hairs: a closely cut hair curls back into the skin and inflames it. Tightly curled hair does this most.',
     details: [
+      [
+        'marks?, shadow, dark*, pigment*',
+        'The dark marks fade once new bumps stop. Daily sunscreen and azelaic acid speed that up.',
+      ],
+
       ['how long', 'Most razor bumps clear in 4 to 12 weeks once you stop shaving closely.'],
       [
         'tweez*, pluck*, dig*, pull*, (get|getting) (it|them|one) out',
@@ -80,6 +94,11 @@ export const SHAVING_TOPICS = {
       'Choose an alcohol-free balm with glycerin, aloe or ceramides, and a shaving cream without menthol.',
     why: 'Razor burn is scraped skin, from a dull blade, too much pressure, repeated passes or shaving dry.',
     details: [
+      [
+        'calm*, sooth*, on fire, relief, relieve',
+        'Calm it with a cool, damp cloth, then aloe or a plain balm, and leave the razor alone until it has gone.',
+      ],
+
       [
         'aftershave, balm, splash, post shave',
         'Aftershave is optional: an alcohol-free balm or your usual moisturiser does the job. A splash that stings is drying your skin, not helping it.',
@@ -129,6 +148,11 @@ export const SHAVING_TOPICS = {
     ],
     exceptions: [
       [
+        'grows? (in )?(thin|sparse|uneven*), sparse, (wont|doesnt) (grow|connect), cant grow',
+        'Thin growth is mostly genetic, and often fills in with time, into your thirties. No oil makes it grow. Ask a doctor before trying minoxidil.',
+      ],
+
+      [
         'patchy, thicker, fuller, faster, minoxidil, fill in',
         'Beard thickness is mostly genetics and age, and no oil makes it grow. Give it three months. Minoxidil is not licensed for beards, so ask a doctor first.',
       ],
@@ -150,6 +174,11 @@ export const SHAVING_TOPICS = {
       'Your face products work on your scalp. A matte gel or fluid sunscreen keeps shine down and rubs through thin hair.',
     why: 'Without hair, your scalp takes direct sun and shows oil and flakes. It is a common place for sun damage.',
     details: [
+      [
+        'spots, pimples?, acne, bumps',
+        'Scalp spots usually come from sweat, hats and close cuts. Wash daily, clean your clippers and use a longer guard. A salicylic acid wash helps.',
+      ],
+
       [
         'shin(e|y), greasy, oily',
         'A matte, oil-free moisturiser or sunscreen takes the shine off, and blotting paper handles the rest. Washing more often does not help.',

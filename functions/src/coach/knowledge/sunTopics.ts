@@ -11,6 +11,15 @@ export const SUN_TOPICS = {
     why: 'Sun damage adds up even when you do not burn. In one trial, daily users showed 24% less skin ageing after four and a half years.',
     details: [
       [
+        'through (a |the |my )?(\\w+ )?(windows?|glass|windscreen)',
+        'Glass stops most burning rays but lets UVA through, so long drives and window seats add up.',
+      ],
+      [
+        '(dont|never) burn',
+        'You need it even if you never burn, because UVA damages skin without reddening it.',
+      ],
+
+      [
         'ginger, (fair|pale) skin*, burn easily, all (day|summer), golf*, backpack*, hik*',
         'For long days outside, use SPF 50, reapply every two hours, and add a hat and midday shade.',
       ],
@@ -19,11 +28,11 @@ export const SUN_TOPICS = {
         'Indoors it matters if you sit near a window or drive, and for any trip outside. Away from windows all day, skipping it costs little. Screens do no real harm.',
       ],
       [
-        'winter, cloud*, overcast, rain*, snow*, ski*ing',
+        'winter, november, december, january, february, cloud*, overcast, rain*, snow*, ski*ing',
         'You still need it in winter and under cloud, which lets most UV through. Snow reflects even more on to your face.',
       ],
       [
-        '(dark|darker|black|brown) (skin*|guys?|man|men|people), melanin, (dont|never) burn, im black',
+        '(dark|darker|black|brown) (skin*|guys?|man|men|people), melanin, (im|youre|are) black',
         'Darker skin needs it too. Melanin lowers the risk of burning, but not enough to prevent dark marks, uneven tone or skin cancer.',
       ],
       [
@@ -43,6 +52,12 @@ export const SUN_TOPICS = {
         'Most moles are harmless. Look yours over once a month, take a photo to compare, and keep them out of strong sun.',
       ],
     ],
+    exceptions: [
+      [
+        '(over|on) (a |my |the )?(moles?|birth ?marks?|freckles), (moles?|birth ?marks?) (\\w+ |\\W ){0,10}(sunscreen|spf)',
+        'Sunscreen is safe on moles and birthmarks, and they need the same SPF 30 as the skin around them.',
+      ],
+    ],
     profileNote: { stepType: 'sunscreen' },
   },
   sunscreen_choice: {
@@ -54,6 +69,19 @@ export const SUN_TOPICS = {
     which: 'A light fluid or gel made for the face suits most men, and rubs through stubble.',
     why: 'Filters and textures differ. Mineral filters rarely sting but can look white, while chemical filters go on clear and lighter.',
     details: [
+      [
+        'surf*, swim*, sports?, sweat*, running, cycling, waterproof',
+        'Choose a water-resistant SPF 50, and reapply after 80 minutes of swimming or sweating.',
+      ],
+      [
+        'humid*, breathable, tropic*',
+        'In heat and humidity, a light, oil-free gel or fluid feels best.',
+      ],
+      [
+        'beard, stubble',
+        'A clear gel or fluid rubs through facial hair without leaving white streaks.',
+      ],
+
       [
         'white (cast|film|residue|streaks?), ghost*, ashy, chalky, (grey|gray), (black|brown|dark|darker) (guy|man|men|skin*)',
         'To avoid a white cast, use a clear chemical sunscreen, or a tinted mineral one if your skin is sensitive. Iron oxides in the tint also guard against dark marks.',
@@ -96,6 +124,15 @@ export const SUN_TOPICS = {
     why: 'The SPF on the label assumes a generous, even layer, and that layer wears off with sweat, water and rubbing.',
     details: [
       [
+        'spray*',
+        'Spray it into your hands and rub it on, never straight at your face, so that you do not breathe it in.',
+      ],
+      [
+        'swim*, shower, towel*',
+        'Reapply straight after swimming or towelling, even if it is water-resistant.',
+      ],
+
+      [
         'beard, stubble',
         'Work a fluid or gel through the hair to the skin, against the direction of growth.',
       ],
@@ -124,11 +161,18 @@ export const SUN_TOPICS = {
       'Choose a fragrance-free aloe gel or light lotion. Avoid petroleum jelly, scrubs and acids while it is hot.',
     why: 'Sunburn is inflammation from UV damage, and peeling is your skin shedding the damaged cells.',
     details: [
+      ['shav*', 'Wait to shave until it is no longer sore or peeling, usually about a week.'],
+      [
+        'retin*, adapalene, tretinoin, acids?, treatments?, exfoli*',
+        'Pause treatments and exfoliation until the burn has healed, usually about a week.',
+      ],
+      ['aloe', 'Aloe cools and soothes a burn, though it does not speed healing.'],
+
       [
         'peel*',
         "Let it peel by itself: don't pull or scrub it, and pause your treatments until it has healed.",
       ],
     ],
-    profileNote: { stepType: 'sunscreen' },
+    profileNote: { describeTreatments: (names) => `Pause your ${names} on burnt skin.` },
   },
 } satisfies TopicTable;

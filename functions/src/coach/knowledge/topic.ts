@@ -69,6 +69,7 @@ export type ProfileNoteSource =
   | { concern: Concern }
   | { activeId: ActiveId }
   | { stepType: StepType }
+  | { describeTreatments: (activeNames: string) => string }
   | { subject: 'budget' | 'facialHair' | 'order' | 'skinType' | 'tone' | 'treatments' };
 
 export type Detail = readonly [phrases: PhraseList, answer: string];

@@ -2,22 +2,31 @@ import { ACNE_WORDS, ACTIVE_WORDS, PRODUCT_WORDS, SHAVING_WORDS, type CueTable }
 
 export const CONCERN_CUES = {
   acne_treatment: {
+    decisive: `(hair (gel|wax|products?|clay|oil|spray)|pomade|shampoo|conditioner) (\\w+ ){0,4}(spots|acne|
+      pimples|breakouts)`,
     strong: `(rid of|clear*|treat*|stop|fix|cure|prevent|fight|help*|for|caus*|giv*|getting|kill|
       shrink) ~ (acne|pimples?|breakouts|whiteheads),
       (hormonal|adult|fungal|chin|jaw*|forehead) (acne|pimples|spots|breakouts), maskne,
       spot treatments?, keep breaking out, face mapping, sulph?ur, sulfur,
-      (still|keep|always|constantly) (get|getting|have|got) ~ (spots|pimples|acne|breakouts)`,
+      (still|keep|always|constantly) (get|getting|have|got) ~ (spots|pimples|acne|breakouts),
+      (end|beat|banish|tackle|control|manage) ~ (acne|pimples|breakouts), flar(e|es|ing) ups?,
+      pizza face, papules?, pustules?`,
     weak: `${ACNE_WORDS}, pillow*, clear skin`,
   },
   acne_scars: {
+    overriding: `box ?car, ice ?pick, rolling scars?, atrophic`,
     decisive:
       '(?<!(leave a|leaving a|without|without a|no) )scar(s|r*)?, pock ?mark*, pitted, ice ?pick, box ?car, craters?, indent*',
     strong: `dents?, pits, holes, divots?, micro ?needl*, derma ?(roll|pen|stamp)*, laser,
-      subcision, moon, tca cross, bio oil, dimpl*`,
+      subcision, moon, tca cross, bio oil, dimpl*,
+      dips, hollows(?! under), fraxel, co2, resurfacing, silicone (sheets?|gel)`,
   },
   blackheads_pores: {
+    overriding: `(open|close)s? (up )?(my |your |the )?pores, squeez* my nose`,
     decisive: `blackheads, (sebaceous )?filaments, (pore|nose) (strips?|vacuum), strawberry nose,
-      nose ~ strawberry, (out of|from) my (nose|pores) when i (squeeze|press), biore`,
+      nose ~ strawberry, (out of|from) my (nose|pores) when i (squeeze|press), biore,
+      comedone extractors?, grits, oil plugs?,
+      (clogged|blocked|large|big|huge|enlarged|open|visible) pores`,
     pairs: [
       ['nose', '(black|dark|little|tiny|grey|gray) (dots|specks|spots|things|plugs), gunk, dots'],
     ],
@@ -30,24 +39,37 @@ export const CONCERN_CUES = {
       (back|chest|body|shoulder|butt|bum) (acne|pimples|spots|breakouts),
       (acne|pimples?|spots|breakouts|breaking out|break out) ~ (my|the) (upper |lower )?(back(?!
       of)|chest|shoulders?|butt|bum|arse|ass|body), chestne,
-      (spots|pimples|acne|blackheads) (\\w+ ){0,3}(shoulder blades|backside|torso|buttocks)`,
-    pairs: [[ACNE_WORDS, '(my|upper|lower) (back|chest|shoulders|butt|bum), shoulders, buttocks']],
+      (spots|pimples|acne|blackheads) (\\w+ ){0,3}(shoulder blades|backside|torso|buttocks),
+      body wash (for|with) ~ (acne|breakouts|spots|pimples)`,
+    pairs: [
+      [
+        'spotty, spots, pimples, acne, breakouts, red bumps',
+        '(spotty|my|upper|lower) back, shoulders?, bum, butt, pecs, traps, torso',
+      ],
+      [ACNE_WORDS, 'backpack, rucksack, shirt off, topless, bench, thighs, upper arms'],
+      [ACNE_WORDS, '(my|upper|lower) (back|chest|shoulders|butt|bum), shoulders, buttocks'],
+    ],
   },
   pimple_popping: {
     decisive: `pop(s|ped|ping)?(?! up), squeez*,
       (pimple|acne|spot|hydrocolloid|star) (patch*|stickers?), hydrocolloid,
       pick(ing)? (at|my (face|skin|spots|pimples)), (stop|keep) picking, lance, burst it,
-      mighty patch*, to a head, blind (pimple|spot)`,
+      mighty patch*, to a head, blind (pimple|spot),
+      (stick|put) a (pin|needle), dug at, dig(ging)? at, ripe, mess(ing)? with my (skin|face),
+      dermatillomania, skin picking`,
     strong:
       '(big|huge|massive|giant|blind) (\\w+ )?(pimple|whiteheads), needle, drain, (white|a) head on it',
   },
   purging: {
     strong: `adjusting, adjustment, ugly phase, downhill, initial (flare|breakouts)`,
     overriding: `purg*,
-      (start*|began|since) (\\w+ ){0,9}(more|worse|new|loads of) (spots|pimples|acne|breakouts)`,
+      (start*|began|since) (\\w+ ){0,9}(more|worse|new|loads of) (spots|pimples|acne|breakouts),
+      ugly (phase|stage|period), uglies, worse before`,
     decisive: `worse before,
       (more|worse) (\\w+ ){0,4}(at first|first (few|couple( of)?|two|\\d) weeks|first (week|
-      month))`,
+      month)),
+      (breaking out|breakouts|spots) (\\w+ ){0,3}(sign|means?) (its|it is|that its) working,
+      to the surface`,
     pairs: [
       [
         `since (\\w+ )?(start*|using|began), started, (weeks?|month|days) (in|into|on),
@@ -62,11 +84,14 @@ export const CONCERN_CUES = {
       clindamycin, spironolactone,
       (see|seeing|visit*|go to|going to|need|book*) (a |the |my )?(dermatologist|doctor|gp),
       hydrocortisone, steroid creams?, (does|can|will|would) (a|the) (dermatologist|doctor|gp),
-      (pills|tablets|meds|medication) for (my )?(acne|spots|skin)`,
+      (pills|tablets|meds|medication) for (my )?(acne|spots|skin),
+      winlevi, clascoterone, aklief, dapsone, aczone, erythromycin, zineryt, treclin,
+      metronidazole, soolantra, ivermectin, a?esthetician`,
     strong: 'dermatologist, prescri*, cortisone, epiduo, duac',
     weak: 'doctor, gp, medications?, pills, tablets, appointment',
   },
   dark_spots: {
+    overriding: `kojic, arbutin, tranexamic, hydroquinone`,
     decisive: `(hyper ?)?pigment*, melasma, pih, discolou?r*,
       (dark|brown|sun|age|liver) (spots?|marks?|patch*), sunspots?, (acne|pimple|red|spot) marks?,
       uneven (skin )?(tone|colou?r), even (out )?(my )?(skin ?)?tone, hydroquinone`,
@@ -80,24 +105,34 @@ export const CONCERN_CUES = {
       first)), dryness, dried out, drier, dries, tight(ness)?, ashy, parched, cracked, cracking,
       seasons?, seasonal, humidifier, desert, knuckles, splitting,
       (nose|skin|face|cheeks|forehead) (is |are )?(always )?(peel(s|ing)|flak(es|ing|y)),
-      humidifiers, hydrate my skin, (the|with|about) flak(es|ing)`,
+      humidifiers, hydrate my skin, (the|with|about) flak(es|ing),
+      like (paper|parchment|cardboard|a lizard|a snake), papery, thirsty,
+      chapped (cheeks|hands|face), windburn*, central heating, air con*`,
     weak: 'flak*, peel(s|ing), winter, cold (weather|air), wind, dehydrated, hands, elbows',
   },
   dullness: {
     decisive: 'dull(?! (razor|blade))(ness)?, lifeless, sallow, washed out, lacklust*',
     strong: `glow*, radian*, bright(en*|er),
       (looks?|looking) (so |really |always )?(tired|grey|gray|dead|exhausted|knackered|healthier|
-      fresher|drained), tired looking, zombie, complexion, glass skin, perk up`,
+      fresher|drained), tired looking, zombie, complexion, glass skin, perk up,
+      dewy, muddy, lack* (of )?(glow|colou?r), more awake`,
   },
   oiliness: {
-    decisive:
-      'blotting, oil (absorbing|control|slick|production), sebum, (less|reduce|control|stop) (the |my )?(oil*|shin*|greas*)',
+    decisive: `blotting, oil (absorbing|control|slick|production), sebum, (less|reduce|control|stop) (the |my )?(oil*|shin*|greas*),
+      oilier, greasier`,
     strong: `oilier, oiliness,
       (so|really|too|super|very|gets?|getting|looks?|always|is) (oily|greasy|shiny), shin(e|es|y),
       greas(e|y|eball), mattif*, reflection, mirror like, disco ball, frying pan`,
     weak: 'oily, matte, t ?zone, oil',
   },
   redness: {
+    pairs: [
+      ['redness', 'mainly, tips, reduce, ton(e|ing) down, calm*, rid of'],
+      [
+        'red, tomato, beetroot, flush*, pink',
+        'pints?, wine, curry, spicy, alcohol, embarrass*, nervous',
+      ],
+    ],
     decisive: `rosacea, (broken )?capillaries, (spider|thread) veins,
       (reduce|calm*|ton(e|ing) down|rid of|hide|help with|less) (the |my )?(facial )?redness`,
     strong: `redness, flush*, blush*, ruddy, (face|cheeks?|nose|skin) ~ red,
@@ -129,13 +164,16 @@ export const CONCERN_CUES = {
     weak: 'eyes?',
   },
   lips: {
-    decisive: 'lips, lip ?(balm|salve|care|scrub), chap ?stick, cold sores?, carmex',
+    decisive: `lips, lip ?(balm|salve|care|scrub), chap ?stick, cold sores?, carmex,
+      blistex, burts bees, labello, (top|bottom|lower) lip (splits?|cracks?), cheilitis`,
     strong:
       'chapped, (?<!(upper|by my|near my|above my|on my|around my|under my) )lip, corners of my mouth',
   },
   flaking_conditions: {
-    decisive:
-      'eczema, psoriasis, seborr*, seb dermatologist, sebderm, dermatitis, dandruff, ketoconazole, nizoral',
+    decisive: `eczema, psoriasis, seborr*, seb dermatologist, sebderm, dermatitis, dandruff, ketoconazole, nizoral,
+      (snow|flakes) on my (shoulders|collar|shirt), selenium, coal tar, head and shoulders,
+      cradle cap,
+      atopic, scalp ~ (snow*|flak*), perioral`,
     pairs: [
       [
         'flak*, scal(y|es|ing), crusty',
@@ -173,18 +211,25 @@ export const CONCERN_CUES = {
       ],
     ],
     strong: `shav(e|es|ing|er), razors?(?! (burn|bump|rash)), blades?, cartridges?, double edge*,
-      gillette, one ?blade, foil, styptic, alum`,
+      gillette, one ?blade, foil, styptic, alum,
+      lather*, nicks?, pre shave, depilator*`,
   },
   razor_bumps: {
     decisive: `(razor|shav*|barber) bumps?, in ?grown*, ingrowing, pseudo ?folliculitis, pfb,
       hairs? ~ (curl*|grow*) (back )?(in|into|under), trapped hairs?,
-      hairs? ~ (inwards?|inside|sideways), hair (inside|in) (it|them)`,
+      hairs? ~ (inwards?|inside|sideways), hair (inside|in) (it|them),
+      (buried|stuck|embedded) hairs?, hairs? ~ (stuck|buried|trapped)`,
     pairs: [
+      [
+        'bumps?, lumps, spots',
+        'nape, back of my (neck|head), neckline, line ?up, (a|every|skin) fade',
+      ],
       [`${SHAVING_WORDS}, haircut, fade, barber`, 'bump(s|y)?, pimples, spots, whiteheads, lumps'],
     ],
     weak: 'neck',
   },
   razor_burn: {
+    overriding: `(is|need|skip|point of|use) (an? )?aftershave`,
     decisive: `(razor|shav*) ?(burn|rash|irritation), aftershave, post shave, alum,
       (balm|splash) ~ shav*, after (a |the |my |i )?(shave|shaving|razor)`,
     pairs: [
@@ -203,12 +248,14 @@ export const CONCERN_CUES = {
         'wash*, itch*, flak*, dandruff, patchy, soft*, grow*, dry, look after, care, moisturis*',
       ],
     ],
-    strong: `beards?, facial hair, mo?ustache, goatee, stubble, tache, growing (it|one) out`,
+    strong: `beards?, facial hair, mo?ustache, goatee, stubble, tache, growing (it|one) out,
+      whiskers, boar, sideburns, scruff, mutton chops`,
   },
   bald_scalp: {
     decisive: `bald*, (shav*|buzz*) (my |the )?(head|dome|scalp), head shav*, buzz ?cut, dome,
       bic*d (my|the) head`,
-    strong: 'scalp, thinning, top of my head, receding, hair loss',
+    strong: `scalp, thinning, top of my head, receding, hair loss,
+      skull, my crown, sparse, no hair, hairless`,
   },
   sunburn: {
     strong: `torched, frazzled, toasted, baked`,
@@ -216,8 +263,13 @@ export const CONCERN_CUES = {
       (got|get|im|am|gotten) (\\w+ )?(burnt|burned|fried|roasted|cooked), after ?sun, lobster,
       (too much|caught the) sun, forgot ~ sunscreen ~ (\\w+ ){0,3}(red|burn*),
       (pink|red|sore|tender) (from|after) (the |a day in the |being in the |being out in
-      the )?sun, my burn, scorched`,
-    pairs: [['burnt, burned, peeling, fried', 'beach, sun, holiday, vacation']],
+      the )?sun, my burn, scorched,
+      (shoulders|back|face|neck|nose) (is|are|got) (fried|burnt|scorched),
+      (a|my|the) burn(?! (from|after) (shav*|the razor))`,
+    pairs: [
+      ['aloe, after ?sun, sooth*', '(a|the|my) burn, burnt'],
+      ['burnt, burned, peeling, fried', 'beach, sun, holiday, vacation'],
+    ],
   },
   results_timeline: {
     overriding: `(when|how (long|soon)) (\\w+ ){0,7}(start* (to )?work*|kicks? in|to work|see
@@ -226,7 +278,9 @@ export const CONCERN_CUES = {
       working|results?|difference|kicks? in|improve*|clears?|see|notice),
       when (\\w+ ){0,7}(working|results?|difference|kicks? in|improve*|clears? up|notice),
       start* (to )?work*, kick* in, (gets?|getting|got) used to, toleran*, plateau*,
-      (stop*|quit*) (working|being effective), (lose|loses|losing) (its|their) effect*, immune to`,
+      (stop*|quit*) (working|being effective), (lose|loses|losing) (its|their) effect*, immune to,
+      stall(ed|ing), levell?ed off, if i stop (using|the|it|will), waste of time,
+      see (a|any) (difference|change)`,
     pairs: [
       [
         `${ACTIVE_WORDS}, routine, been using, weeks?, month`,

@@ -6,30 +6,38 @@ export const PRODUCT_CUES = {
     strong: 'bakuchiol, vitamin a',
   },
   benzoyl_peroxide: {
-    decisive: 'benzoyl peroxide',
+    decisive: `benzoyl peroxide,
+      oxy (5|10), brevoxyl`,
     pairs: [['bleach*', 'towels?, pillow*, shirts?, sheets']],
   },
   salicylic_acid: { decisive: 'salicylic acid' },
   vitamin_c: { decisive: 'vitamin c', strong: 'antioxidants?, ferulic' },
-  azelaic_acid: { decisive: 'azelaic acid' },
+  azelaic_acid: {
+    decisive: `azelaic acid,
+      skinoren, azclear`,
+  },
   niacinamide: { decisive: 'niacinamide' },
   hydrating_ingredients: {
     decisive: `hyaluronic acid, ceramides?, glycerine?, squalane, humectants?, occlusives?,
-      slugging, panthenol, snail, peptides?, hydrating (vs|versus|or|and) moisturis*`,
+      slugging, panthenol, snail, peptides?, hydrating (vs|versus|or|and) moisturis*,
+      centella, cica, lanolin, emollients?, allantoin, beta glucan, polyglutamic`,
     strong: 'vaseline, petroleum, petrolatum, aquaphor, urea, hydrating (serum|ingredients?)',
   },
   exfoliation: {
-    overriding: `(sugar|coffee|salt|apricot|walnut) scrubs?`,
+    overriding: `(sugar|coffee|salt|apricot|walnut) scrubs?,
+      ahas? (or|vs|versus|and) salicylic acid(?! (and|with|together)\\b),
+      salicylic acid (or|vs|versus) (an )?(ahas?|glycolic)`,
     decisive: `exfoli*, glycolic, lactic, mandelic, ahas?, phas?, polyhydroxy,
       (chemical|acid) peels?, peeling solution,
-      (face|facial|sugar|coffee|salt|apricot|walnut) scrubs?`,
+      (face|facial|sugar|coffee|salt|apricot|walnut) scrubs?,
+      enzyme (powders?|peels?|masks?), dry brush*, slough, (the|red|ordinary) peel`,
     strong: `scrub*, dead skin, loofah, st ives, (face|cleansing) brush, dermaplan*, konjac,
       microbeads?, exfoliators?`,
   },
   combining_actives: {
     overriding: `(can|could|safe to|ok to|okay to) (i )?add (a |an |some )?(retin*|adapalene|benzoyl|\\w+ acid|glycolic|vitamin c|niacinamide|peptides)`,
-    decisive:
-      'skin cycling, (shouldnt|not|never|cant|dont) (i |you |be )?(mix*|combin(e|ed)|use together|go together)',
+    decisive: `skin cycling, (shouldnt|not|never|cant|dont) (i |you |be )?(mix*|combin(e|ed)|use together|go together),
+      (two|multiple|several|more than one) (exfoliants?|acids?|actives?|treatments?|retinoids?)`,
     pairs: [
       [
         `${ACTIVE_WORDS}, actives, ingredients, treatments, serums`,
@@ -61,9 +69,11 @@ export const PRODUCT_CUES = {
     weak: 'ingredients?, safe, comedogenic, natural',
   },
   sunscreen_need: {
+    overriding: `(sunscreen|spf) (\\w+ ){0,6}vitamin d, (sunscreen|spf) (over|on) (a |my )?(moles?|birth ?marks?)`,
     decisive: `(safe|healthy|safely) (\\w+ ){0,5}(tan|colou?r), (fake|self|spray|base) tan*,
       get (some|a bit of) (colou?r|sun)`,
     pairs: [
+      [SUNSCREEN_WORDS, 'moles?, birth ?marks?, tattoos?'],
       [
         SUNSCREEN_WORDS,
         `(really|even|still|actually|do i|we|people|guys|men|skin|dont) (need|have to), necessary,
@@ -114,7 +124,8 @@ export const PRODUCT_CUES = {
       starter (kit|pack), teach me,
       (no|dont have a) (clue|idea) (what|where|how) (\\w+ ){0,4}(products?|stuff|start|skincare|
       any of), what (kind of |sort of )?products (do i|should i|does a \\w+) (need|have),
-      rate my routine, least i can, (only|just) (ever )?used (\\w+ ){0,3}(soap|water), better skin`,
+      rate my routine, least i can, (only|just) (ever )?used (\\w+ ){0,3}(soap|water), better skin,
+      (pack|bring|take) (\\w+ ){0,5}(luggage|trip|week away|travel*|camping), wash ?bag, toiletr*`,
     strong: `beginner, essentials, (a|good) (\\w+ )?(routine|regimen), what routine,
       get* (started|into skincare), (skip*|miss*) (a|one) (day|night), night shifts?, must haves?,
       the basics, (just )?tell me what to (do|buy|use), step one`,
@@ -133,8 +144,11 @@ export const PRODUCT_CUES = {
       (last|first) thing, where (does|do|in) (\\w+ ){1,4}(go|fit), when in (the|my) routine,
       (balls?|rolls?) up, little balls,
       (products?|it|they|stuff|serum|moisturiser) (is |are |keeps? )?pill(s|ing)?,
-      (put|apply) (on )?when, what step`,
+      (put|apply) (on )?when, what step,
+      crumbs, eraser (bits|shavings), (rubs?|comes?|peels?) off in (little )?(bits|balls|rolls),
+      pilling`,
     pairs: [
+      ['what do i (put|apply|use)', 'on when, first, in (what|which) order'],
       [
         PRODUCT_WORDS,
         'before or after, after or before, (over|under) or (over|under), first or, or \\w+ first, on top of, layer(ing)?',
@@ -152,6 +166,7 @@ export const PRODUCT_CUES = {
     weak: 'wash*, shower*, towel',
   },
   moisturiser: {
+    overriding: `(skin|face|pores) (\\w+ ){0,3}(breathe?(?! under)|air out)`,
     pairs: [
       [
         'moisturiser?',
@@ -182,7 +197,8 @@ export const PRODUCT_CUES = {
       creams?), (marketed|made|labell?ed) for (men|women), same brand,
       (marketed|aimed|targeted) (at|to|for) (men|guys|blokes),
       worth (paying|the (money|price|extra|cost|hype)), own label, paying more,
-      bang for (my |your |the )?buck, value for money`,
+      bang for (my |your |the )?buck, value for money,
+      splurge, how much ~ (cost|spend), counterfeit*`,
     strong: `cheap, brands?, budget, cost*, money, spend*, rip ?off, for men, korean, k beauty,
       \\d+ (quid|bucks|dollars|pounds|euros), la mer`,
     weak: 'cerave, cetaphil, the ordinary, la roche, neutrogena, nivea, kiehls, bulldog, aveeno, vanicream, buy, products?',
@@ -195,6 +211,7 @@ export const PRODUCT_CUES = {
       (is|its|thats|are) (like |about |over |nearly )?(\\d+|a|two|three|few) (years?|months) old,
       (how long|does|do) ~ (keep(?! (my|it|you|skin))|stay good), has split, heat ruin`,
     pairs: [
+      [PRODUCT_WORDS, '(go|goes|gone|went) off, how long ~ (keep|good for)'],
       [
         PRODUCT_WORDS,
         `still (good|ok|okay|fine|safe|usable|work),
@@ -219,8 +236,15 @@ export const PRODUCT_CUES = {
       drink* (\\w+ ){0,3}(water|tea|coffee|milk|alcohol|beer), foods? ~ (skin|acne), jerk* off,
       wank*, energy drinks?, gut health, cigarettes?, cigs, (silk|satin) pillow*,
       (change|wash) (my )?(pillow*|sheets), gluten, fasting, probiotics?, pollution,
-      sleeping position`,
+      sleeping position,
+      (collagen|zinc|biotin|omega|vitamin \\w+|fish oil) (pills?|tablets?|powders?|drinks?|gummies|
+      capsules),
+      tak(e|ing) (collagen|zinc|biotin)`,
     pairs: [
+      [
+        'beers?, pints?, hangovers?, hungover, nights? out, exams?, deadlines?, all nighters?, takeaways?, caffeine(?! (serum|cream|roller)), cheese',
+        'skin, face, complexion, spots, acne, breakouts',
+      ],
       [
         'sleep*, stress*, protein, shakes, sugar(?! (or \\w+ )?scrub), milk, eat*, foods?, booze, beer, drinking, coffee(?! scrub), weed, vitamins, soda, pizza, biotin, keto, vegan',
         `${ACNE_WORDS}, skin, complexion, face`,
@@ -229,8 +253,9 @@ export const PRODUCT_CUES = {
     weak: 'sleep*, stress*, sugar, milk, eat*, foods?, alcohol, coffee, tea, collagen, zinc',
   },
   exercise_sweat: {
-    decisive:
-      'chlorine, saunas?, steam room, (before|after|post|pre) (and \\w+ )?(the |a |my |i )?(gym|work ?outs?|working out|exercis*|training|run|running|practice|swim*|sports?|lifting)',
+    decisive: `chlorine, saunas?, steam room, (before|after|post|pre) (and \\w+ )?(the |a |my |i )?(gym|work ?outs?|working out|exercis*|training|run|running|practice|swim*|sports?|lifting),
+      (5|five) a side, surf(ing)? every, rugby, wrestling, jiu jitsu, boxing, crossfit, hot yoga,
+      marathon`,
     pairs: [
       [
         'gym, work ?outs?, working out, exercis*, training, swim*, pool, sweat(ing|y)?, helmet, bjj, cycling',
@@ -248,7 +273,8 @@ export const PRODUCT_CUES = {
       (home|natural|diy|kitchen|homemade) (remed*|masks?|cures?|treatments?|hacks?), sudocrem,
       rubbing alcohol, ice cubes?, egg whites?, hydrogen peroxide,
       (jojoba|rosehip|argan|almond|emu|hemp|neem) oil, salt water, urine, saliva, potato, banana,
-      aspirin, sanitiser, natural alternatives?, aloe ~ (as|instead)`,
+      aspirin, sanitiser, natural alternatives?, aloe ~ (as|instead),
+      listerine, mouthwash, manuka, (vicks|vapo ?rub), tea bags? on, cinnamon, epsom`,
     strong:
       'honey, aloe, garlic, oatmeal, yogh?urt, cucumber, ice, icing, diy, home ?made, remed*, rose ?water',
   },

@@ -14,7 +14,9 @@ const SKINCARE_WORDS = compilePhrases(
     \\w+ marks?, pigment*, hyperpigment*, bacne, knuckles, shower*, razors?, cartridges?,
     fragrance*, parfum, sulph?ates?, chapped, dryness, dull, hydrat*, comedo*, pillow*, sun, tan,
     tann*, uv[ab]?, pih, chestne, freckles?, moles?, dermatitis, hypoallergenic, masks?, balm,
-    soap, youthful`,
+    soap, youthful, kp, milia, pfb, melasma, sebum, goatee, sideburns, t ?zone, flush*, blush*,
+    collagen, botox, keratosis, sebaceous, emollient, slugging, regimen, whiskers,
+    lather, dewy`,
 );
 
 /** True when the normalised `text` has a word that is rare outside skincare and this app. */
