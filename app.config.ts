@@ -73,6 +73,8 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    // The phone holds the only copy of the history, so it belongs in the device backup.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -118,6 +120,7 @@ const config: ExpoConfig = {
     ],
     ['./plugins/withSiriIntents.ts', { appGroup: APP_GROUP }],
     './plugins/withAndroidShortcuts.ts',
+    './plugins/withoutRepeatedLaunchLink.ts',
     ['expo-widgets', iosWidgets],
     ['react-native-android-widget', androidWidgets],
   ],

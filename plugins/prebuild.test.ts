@@ -249,6 +249,12 @@ describe('the generated projects', () => {
       );
     });
 
+    test('drops the launch link of a restored activity', () => {
+      expect(readFile(`${ANDROID_MAIN}/java/com/basin/skincare/MainActivity.kt`)).toMatch(
+        /intent\.data = null[^}]*super\.onCreate/,
+      );
+    });
+
     test('applies the Crashlytics and Google services plugins', () => {
       expect(readFile('android/build.gradle')).toContain('firebase-crashlytics-gradle:');
       expect(readFile('android/app/build.gradle')).toMatch(

@@ -35,7 +35,7 @@ const FONT_FILES = {
 export function App({ services }: { services: Services }): ReactElement {
   const [deletionGuard] = useState(() => createDeletionGuard(services));
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
-  // A live activity is left over when the app was terminated during a routine.
+  // A stale live activity remains when the app was terminated during a routine.
   useEffect(() => services.liveActivities.endAll(), [services]);
   return (
     <GestureHandlerRootView>

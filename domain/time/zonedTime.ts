@@ -39,7 +39,8 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
 
 export function getWallClock(now: ZonedTime): { date: LocalDate; time: TimeOfDay } {
   const formatted = getFormatter(now.timeZone).format(now.epochMs);
-  const [month, day, year, hour, minute] = formatted.match(/\d+/g) ?? [];
+  const [month, day, year, hour, minute] =
+    formatted.match(/\d+/g)?.map((digits) => digits.padStart(2, '0')) ?? [];
   // With hour12 set to false, some engines print the first hour of the day as 24.
   return { date: `${year}-${month}-${day}`, time: `${hour === '24' ? '00' : hour}:${minute}` };
 }

@@ -77,7 +77,7 @@ function isReplaceable(week: Week, treatment: Treatment, activeId: ActiveId): bo
   );
 }
 
-/** Proposes gentle `activeId` for a period without a treatment, then in place of the mildest one. */
+/** Proposes gentle `activeId` for a period without a treatment, then instead of the mildest one. */
 export function proposeNewActive(week: Week, activeId: ActiveId, reason: string): Proposal[] {
   const { periods } = ACTIVES[activeId];
   const vacantPeriods = periods.filter(

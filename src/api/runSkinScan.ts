@@ -74,7 +74,7 @@ async function analyzeUpload(
 
 /**
  * Records a pending scan, uploads the photo and has it analysed. It never rejects, and always
- * ends with the scan done or failed and the deletion of the upload under way.
+ * ends with the scan done or failed and the deletion of the upload in progress.
  */
 export async function runSkinScan(
   context: SkinScanContext,

@@ -33,7 +33,7 @@ export function usePurchase(): UseMutationResult<PurchaseOutcome | 'offline', Er
     async mutationFn(plan) {
       if (!(await network.isOnline())) return 'offline';
       const outcome = await billing.purchase(plan).catch((): PurchaseOutcome => 'failed');
-      await entitlements.verify();
+      await entitlements.verifyEntitlement();
       return outcome;
     },
   });

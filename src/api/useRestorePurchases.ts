@@ -20,7 +20,7 @@ export function useRestorePurchases(): UseMutationResult<RestoreOutcome, Error, 
     async mutationFn() {
       try {
         const entitlement = await runRemoteOperation(network, RESTORE_TIMEOUT_MS, billing.restore);
-        entitlements.record(entitlement);
+        entitlements.recordEntitlement(entitlement);
         return isProAt(entitlement, clock.getNow().epochMs) ? 'restored' : 'nothingToRestore';
       } catch (error) {
         return getErrorCode(error) === 'offline' ? 'offline' : 'storeUnreachable';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { RADIUS, SPACING, TONE_COLORS, useTheme, type Tone } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -26,8 +27,9 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { colors } = useTheme();
   const { fill, text } = TONE_COLORS[tone];
+  useAnnouncement(title ?? message);
   return (
-    <Row gap="md" aria-live="polite" style={[styles.notice, { backgroundColor: colors[fill] }]}>
+    <Row gap="md" style={[styles.notice, { backgroundColor: colors[fill] }]}>
       <Icon name={icon} color={text} />
       <Stack isFlexible>
         {title && (

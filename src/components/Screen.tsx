@@ -23,7 +23,10 @@ export function ScreenFrame({ header, footer, children }: ScreenFrameProps): Rea
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-      <LinearGradient colors={[colors.backgroundTint, colors.background]} style={styles.wash} />
+      <LinearGradient
+        colors={[colors.backgroundTint, colors.background]}
+        style={styles.backgroundGradient}
+      />
       <View style={[styles.header, { paddingTop: insets.top }]}>{header}</View>
       {children}
       {footer && (
@@ -73,7 +76,7 @@ export function Screen({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: { flex: 1, backgroundColor: colors.background },
-  wash: { position: 'absolute', top: 0, left: 0, right: 0, height: 300 },
+  backgroundGradient: { position: 'absolute', top: 0, left: 0, right: 0, height: 300 },
   header: { paddingHorizontal: SCREEN_PADDING },
   content: {
     flexGrow: 1,

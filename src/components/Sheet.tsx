@@ -4,13 +4,16 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles, DarkTheme, RADIUS, SCREEN_PADDING, SPACING, useTheme } from '@/theme';
 
 import { IconButton } from './IconButton';
+import { useRegisterOpenSheet } from './SheetProvider';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
@@ -27,8 +30,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
-/** A bottom sheet that is open for as long as it is mounted. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+function OpenSheet({ title, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   // The content renders at the provider, outside the theme of a dark screen.
   const isDark = useTheme().scheme === 'dark';
@@ -40,6 +42,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
     if (sheetRef.current) onClose();
   };
   useAndroidBack(onClose);
+  useRegisterOpenSheet();
+  useAnnouncement(title);
   return (
     <BottomSheetModal
       ref={sheetRef}
@@ -54,7 +58,6 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       handleIndicatorStyle={styles.handle}
     >
       <BottomSheetScrollView
-        aria-modal
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.content,
@@ -75,6 +78,11 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+/** A bottom sheet that is open while it is mounted and its screen has the focus. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  return useIsFocused() ? <OpenSheet {...props} /> : null;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

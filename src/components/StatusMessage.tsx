@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { SPACING } from '@/theme';
 
 import { Illustration, type IllustrationName } from './artwork/Illustration';
@@ -26,12 +28,14 @@ export function StatusMessage({
   isCompact,
   children,
 }: StatusMessageProps): ReactElement {
+  const fullSize = useIsShortWindow() ? 104 : 152;
+  useAnnouncement(isCompact ? null : `${title} ${message}`);
   return (
     <Reveal style={isCompact ? styles.compact : styles.full}>
       <Stack align="center">
-        <Illustration name={illustration} size={isCompact ? 88 : 152} />
+        <Illustration name={illustration} size={isCompact ? 88 : fullSize} />
       </Stack>
-      <Stack gap="sm" aria-live="polite">
+      <Stack gap="sm">
         <Text role="heading" variant={isCompact ? 'cardTitle' : 'title'} align="center">
           {title}
         </Text>

@@ -13,6 +13,7 @@ import {
   useTheme,
 } from '@/theme';
 
+import { ErrorText } from './ErrorText';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 
@@ -38,7 +39,14 @@ export function TextField({
   const { SheetTextInput } = useServices().inputs;
   const [isFocused, setIsFocused] = useState(false);
   const Input = isInSheet ? SheetTextInput : TextInput;
-  const characterCount = countCharacters(props.value);
+  // A sheet's content receives props one commit late, which would reset the text and the caret.
+  const [sheetText, setSheetText] = useState(props.value);
+  const value = isInSheet ? sheetText : props.value;
+  const handleChangeText = (text: string): void => {
+    setSheetText(text);
+    props.onChangeText?.(text);
+  };
+  const characterCount = countCharacters(value);
   const excessCount = characterCount - (characterLimit ?? Infinity);
   const errorText =
     excessCount > 0
@@ -69,12 +77,10 @@ export function TextField({
           style,
         ]}
         {...props}
+        value={value}
+        onChangeText={handleChangeText}
       />
-      {errorText && (
-        <Text role="alert" variant="small" color="dangerText">
-          {errorText}
-        </Text>
-      )}
+      {errorText && <ErrorText message={errorText} />}
     </Stack>
   );
 }

@@ -14,6 +14,10 @@ export function showToast(message: string, icon: IconName = 'checkmark-circle'):
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideToast(): void {
+  ToastMessage.hide();
+}
+
 function ToastPill({ message, icon }: { message?: string; icon: IconName }): ReactElement {
   const styles = useStyles();
   return (
@@ -42,6 +46,9 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     paddingHorizontal: 18,
     paddingVertical: 13,
     borderRadius: RADIUS.card,
+    // The border separates a dark toast from an always-dark screen.
+    borderWidth: 1,
+    borderColor: colors.textSecondary,
     backgroundColor: colors.text,
     boxShadow: shadows.floating,
   },

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 
 import { getAccessStatus, type AccessStatus } from '@domain/entitlement/access';
 
+import { hideToast, showToast } from '@/components/Toast';
 import type { ProFeature } from '@/navigation/routes';
 import { useNow } from '@/providers/NowProvider';
 import { useSession } from '@/providers/session';
@@ -20,11 +21,26 @@ export function useIsPro(): boolean {
   return useAccessStatus() === 'pro';
 }
 
+const SLOW_CHECK_MS = 500;
+
+async function reportIfSlow(check: Promise<AccessStatus>): Promise<AccessStatus> {
+  let isToastShown = false;
+  const timer = setTimeout(() => {
+    isToastShown = true;
+    showToast('Checking your subscription…', 'time');
+  }, SLOW_CHECK_MS);
+  const status = await check;
+  clearTimeout(timer);
+  if (isToastShown) hideToast();
+  return status;
+}
+
 export interface ProAccess {
   isChecking: boolean;
   /**
    * Checks the entitlement, then runs `action` for a Pro user. Any other user sees the paywall
    * for `feature`, or a retry when the check has failed, and `action` runs once he has Pro.
+   * Nothing happens when he leaves the screen during the check.
    */
   runWithPro(feature: ProFeature, action?: () => void): Promise<void>;
 }
@@ -40,10 +56,11 @@ export function useProAccess(): ProAccess {
     if (isCheckingRef.current) return;
     isCheckingRef.current = true;
     setIsChecking(true);
-    const status = await entitlements.verify();
+    const status = await reportIfSlow(entitlements.verifyEntitlement());
     isCheckingRef.current = false;
     setIsChecking(false);
 
+    if (!navigation.isFocused()) return;
     if (status === 'pro') return action?.();
     entitlements.setLockedAction(action);
     navigation.navigate(status === 'free' ? 'Paywall' : 'SubscriptionCheck', { feature });

@@ -7,7 +7,7 @@ import { isFinished, type FinishedScan, type SkinScan } from '@/store/schemas/sk
 import { useLatestRecords } from './useLatestRecords';
 import { usePartitions } from './usePartitions';
 
-/** `key` must come from a scan that is on display, whose month is therefore in memory. */
+/** `key` must come from a scan that is rendered, whose month is therefore in memory. */
 export function useSkinScan({ month, scanId }: SkinScanKey): FinishedScan | undefined {
   const { items } = usePartitions(useDatabase().skinScans, [month]);
   return items.filter(isFinished).find(({ id }) => id === scanId);

@@ -24,7 +24,7 @@ async function settleInterruptedScans(database: Database): Promise<void> {
   }
 }
 
-async function deleteLeftoverUploads(context: ScanPhotoContext): Promise<void> {
+async function deleteOrphanedUploads(context: ScanPhotoContext): Promise<void> {
   for (const scan of await loadRecentScans(context.database)) {
     if (
       scan.photoRef &&
@@ -47,10 +47,10 @@ export function useSkinScanRecovery(): void {
   useEffect(() => {
     void Promise.allSettled([
       photos.deleteTemporaryFiles(),
-      settleInterruptedScans(context.database).then(() => deleteLeftoverUploads(context)),
+      settleInterruptedScans(context.database).then(() => deleteOrphanedUploads(context)),
     ]);
     return context.network.subscribe((isOnline) => {
-      if (isOnline) deleteLeftoverUploads(context).catch(() => undefined);
+      if (isOnline) deleteOrphanedUploads(context).catch(() => undefined);
     });
   }, [context, photos]);
 }

@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 
 import { FocusLayout } from '@/components/FocusLayout';
+import { SheetProvider } from '@/components/SheetProvider';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { useHasProfile } from '@/hooks/useRegimen';
 import { ComebackScreen } from '@/screens/comeback/ComebackScreen';
@@ -51,7 +51,7 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer theme={theme} {...useLinking()}>
       <StatusBar style="auto" />
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <Stack.Navigator
           screenOptions={{ headerShown: false, animation: isReducedMotion ? 'fade' : 'default' }}
         >
@@ -102,7 +102,7 @@ export function RootNavigator(): ReactElement {
             </>
           )}
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -28,9 +28,12 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
       <LinearGradient
         colors={[`${colors.background}00`, colors.background]}
         locations={[0, 0.6]}
-        style={[styles.fade, { height: bottom + TAB_BAR_HEIGHT }]}
+        style={[styles.scrimGradient, { height: bottom + TAB_BAR_HEIGHT }]}
       />
-      <View role="tablist" style={[styles.bar, { bottom }]}>
+      <View
+        accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
+        style={[styles.bar, { bottom }]}
+      >
         {state.routes.map(({ key, name }, index) => {
           const isActive = index === state.index;
           const color = isActive ? 'text' : 'textSecondary';
@@ -62,7 +65,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  fade: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  scrimGradient: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   bar: {
     position: 'absolute',
     left: SPACING.lg,

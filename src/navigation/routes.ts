@@ -4,7 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Period } from '@domain/routine/routine';
 import type { LocalMonth } from '@domain/time/localDate';
 
-/** What the paywall leads with. `routine` is the user's own result, as shown after the quiz. */
+/** What the paywall shows first. `routine` is the user's own result, as shown after the quiz. */
 export type ProFeature =
   | 'routine'
   | 'treatment'

@@ -19,8 +19,8 @@ function useOnReachable(listener: () => void): void {
 
 function ProfileTasks(): null {
   const { entitlements } = useSession();
-  useEffect(() => void entitlements.verify(), [entitlements]);
-  useOnReachable(() => void entitlements.verify());
+  useEffect(() => void entitlements.verifyEntitlement(), [entitlements]);
+  useOnReachable(() => void entitlements.verifyEntitlement());
   useReminderSync();
   useSkinScanRecovery();
   return null;

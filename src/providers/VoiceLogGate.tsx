@@ -31,14 +31,14 @@ async function applyQueuedLogs({ clock, voice }: Services, session: Session): Pr
 
 function delayForegroundEvents(services: Services, session: Session): Services {
   const { system, voice } = services;
-  let runningApplication: Promise<unknown> | null = null;
+  let pendingQueueWrite: Promise<unknown> | null = null;
 
   function runAfterQueuedLogs(listener: () => void): void {
     if (voice.listQueuedLogIds().length === 0) return listener();
-    runningApplication ??= saveOrReport(applyQueuedLogs(services, session)).finally(
-      () => (runningApplication = null),
+    pendingQueueWrite ??= saveOrReport(applyQueuedLogs(services, session)).finally(
+      () => (pendingQueueWrite = null),
     );
-    void runningApplication.then(listener);
+    void pendingQueueWrite.then(listener);
   }
 
   return {

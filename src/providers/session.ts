@@ -4,7 +4,7 @@ import type { ApiClient } from '@/api/apiClient';
 import type { Database } from '@/store/database';
 import type { EntitlementStore } from '@/store/entitlementStore';
 
-/** Lives from a successful read of local data until that data is deleted. */
+/** Valid from a successful read of local data until that data is deleted. */
 export interface Session {
   database: Database;
   api: ApiClient;

@@ -20,9 +20,9 @@ export interface EntitlementStore {
   /** The time of the last check, successful or not. */
   lastAttemptAtMs: StoreApi<number>;
   /** Asks Billing for the entitlement. Never rejects: a failure keeps the last known value. */
-  verify(): Promise<AccessStatus>;
+  verifyEntitlement(): Promise<AccessStatus>;
   /** Records an entitlement that Billing has just returned. */
-  record(entitlement: Entitlement): void;
+  recordEntitlement(entitlement: Entitlement): void;
   /** Remembers what the user tapped, so that a purchase can return him to it. */
   setLockedAction(action: (() => void) | undefined): void;
   runLockedAction(): void;
@@ -38,25 +38,25 @@ export function createEntitlementStore(
   let requestCount = 0;
   let recordedRequestIndex = 0;
 
-  function record(entitlement: Entitlement, requestIndex = ++requestCount): void {
+  function recordEntitlement(entitlement: Entitlement, requestIndex = ++requestCount): void {
     // A slow reply from before a purchase must not replace the result of a later check.
     if (requestIndex < recordedRequestIndex) return;
     recordedRequestIndex = requestIndex;
     const verified = { entitlement, verifiedAtMs: clock.getNow().epochMs };
     lastAttemptAtMs.setState(verified.verifiedAtMs, true);
     lastKnown.setState(verified, true);
-    // The stored value is a cache, and full storage must not lock a subscriber out.
+    // The stored value is a cache, and full storage must not deny a subscriber access.
     stored.update(() => verified).catch(() => undefined);
   }
 
   return {
     lastKnown,
     lastAttemptAtMs,
-    record,
-    async verify() {
+    recordEntitlement,
+    async verifyEntitlement() {
       const requestIndex = ++requestCount;
       await runRemoteOperation(network, VERIFICATION_WAIT_MS, async () =>
-        record(await billing.getEntitlement(), requestIndex),
+        recordEntitlement(await billing.getEntitlement(), requestIndex),
       ).catch(() => undefined);
       lastAttemptAtMs.setState(clock.getNow().epochMs, true);
       return getAccessStatus(lastKnown.getState(), lastAttemptAtMs.getState());

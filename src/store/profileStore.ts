@@ -4,13 +4,12 @@ import type { StoreApi } from 'zustand/vanilla';
 import { skinProfileSchema, type SkinProfile } from '@domain/profile/profile';
 import { planRoutines } from '@domain/routine/planRoutines';
 import {
-  PERIODS,
   routineSchema,
   type Period,
   type Routine,
   type RoutinePlans,
 } from '@domain/routine/routine';
-import { diffRoutinePlans } from '@domain/routine/routineDiff';
+import { getScheduleStartDate } from '@domain/routine/schedule';
 import { getMonth } from '@domain/time/localDate';
 import { getRoutineDate, toIsoString } from '@domain/time/zonedTime';
 
@@ -84,20 +83,17 @@ export async function openProfileStore(
 
   function createVersions(previous: Regimen | null, plans: RoutinePlans): Regimen['routines'] {
     const now = clock.getNow();
-    const changedPeriods = previous
-      ? diffRoutinePlans(getRoutinePlans(previous), plans).map(({ period }) => period)
-      : PERIODS;
     const createVersion = (period: Period): Routine => ({
       id: system.createId(),
       period,
       version: (previous?.routines[period].version ?? 0) + 1,
       active: true,
       createdAt: toIsoString(now),
-      // Unchanged steps keep their schedule, or a strong active could fall on consecutive days.
-      startDate:
-        previous && !changedPeriods.includes(period)
-          ? previous.routines[period].startDate
-          : getRoutineDate(now),
+      startDate: getScheduleStartDate(
+        previous?.routines[period],
+        plans[period],
+        getRoutineDate(now),
+      ),
       steps: plans[period],
     });
     return { AM: createVersion('AM'), PM: createVersion('PM') };

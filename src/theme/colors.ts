@@ -2,7 +2,7 @@ export type ColorScheme = 'light' | 'dark';
 
 const lightColors = {
   background: '#FCFDFF',
-  /** The wash at the top of a screen. */
+  /** The gradient at the top of a screen. */
   backgroundTint: '#EAF2FC',
   card: '#FFFFFF',
   /** A recessed surface: text fields, neutral chips and icon buttons. */

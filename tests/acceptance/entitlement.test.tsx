@@ -85,6 +85,18 @@ test('a check that does not answer falls back to the last known value', async ()
   await expectText('Open Settings');
 });
 
+test('a slow check opens nothing after the user has left the screen', async () => {
+  const { billing } = await launchAsUser();
+  billing.getEntitlement = createPendingPromise;
+  await tapSkinScan();
+  await expectText('Checking your subscription…');
+
+  await press('Today', 'tab');
+  await advanceTime(3000);
+
+  expect(screen.queryByText('Start free trial')).toBeNull();
+});
+
 test('a user whose Pro has ended keeps his streak and XP', async () => {
   const services = await launchAsUser({ isPro: true, streakDays: 5 });
   await services.billing.setEntitlement(FREE_ENTITLEMENT);

@@ -44,6 +44,25 @@ test('an own product appears in the runner after a restart', async () => {
   await expectText('Gym <face> wash 🧼');
 });
 
+test('a typed name is still there when the sheet opens again', async () => {
+  await openOverview({ isPro: false });
+  await press('Use my own: Cleanser');
+  await enterText(/^Product name/, 'Gym wash');
+
+  await press('Close');
+  await press('Use my own: Cleanser');
+
+  expect(screen.getByDisplayValue('Gym wash')).toBeOnTheScreen();
+});
+
+test('an open sheet hides the screen behind it from screen readers', async () => {
+  await openOverview({ isPro: false });
+
+  await press('Use my own: Cleanser');
+
+  expect(screen.queryByRole('button', { name: 'Start morning routine' })).toBeNull();
+});
+
 test('a product name over the limit is kept but cannot be saved', async () => {
   await openOverview({ isPro: false });
   await press('Use my own: Cleanser');

@@ -130,15 +130,27 @@ test('a failed write is reported and the step stays open', async () => {
 
 test('a runner left open past 03:00 logs the date on which it started', async () => {
   const services = await launchAsUser();
+  services.clock.setTime('2027-03-25', '02:55');
   await press(/^Evening routine,/);
   await press('Done');
 
-  services.clock.advanceDays(1);
+  services.clock.setTime('2027-03-25', '03:10');
   await returnToForeground(services);
   await press('Done');
 
   const logs = await (await readDatabase(services)).activity.routineLogs.load(['2027-03']);
   expect(logs).toMatchObject([{ date: START_DATE, period: 'PM', status: 'complete' }]);
+});
+
+test('a runner left open for a day closes on foreground', async () => {
+  const services = await launchAsUser();
+  await press('Start morning routine');
+  await press('Done');
+
+  services.clock.advanceDays(1);
+  await returnToForeground(services);
+
+  await expectText('Thursday 25 March');
 });
 
 test('the timer counts down with the clock', async () => {

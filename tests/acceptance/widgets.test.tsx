@@ -114,7 +114,7 @@ describe('the live activity', () => {
     expect(liveActivities.listRunning()).toEqual([]);
   });
 
-  test('ends at launch when one was left over', async () => {
+  test('ends at launch when a stale one remains', async () => {
     const services = createFakeServices();
     services.liveActivities.start(
       getLiveActivityContent({ period: 'PM', stepTitle: 'Cleanser', stepNumber: 1, stepCount: 2 }),

@@ -10,8 +10,17 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// The real sheet opens and closes on native layout events, which Jest does not produce.
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
+// The real sheet opens and closes on native layout events, which Jest does not produce. The
+// mock keeps the portal, so a sheet's content renders outside its screen as it does on a phone.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const { Portal, PortalProvider } = jest.requireActual('@gorhom/portal');
+  const { createElement } = jest.requireActual('react');
+  return {
+    ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+    BottomSheetModalProvider: PortalProvider,
+    BottomSheetModal: ({ children }) => createElement(Portal, null, children),
+  };
+});
 
 configure({ asyncUtilTimeout: 5000 });
 

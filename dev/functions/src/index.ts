@@ -7,7 +7,7 @@ import { entitlementSchema } from '@domain/entitlement/entitlement';
 initializeApp();
 
 /**
- * Stands in for a store's purchase notification. firebase.json does not list this directory, so
+ * Simulates a store's purchase notification. firebase.json does not list this directory, so
  * `firebase deploy` never uploads it.
  */
 export const setTestEntitlement = onCall(async ({ auth, data }) => {

@@ -41,13 +41,13 @@ function getLabelPaths(area: LayoutRectangle): GuidePaths {
   const { x: left, y: top, width, height } = fitRectangle(area, aspectRatio);
   const [right, bottom] = [left + width, top + height];
   const radius = RADIUS.card;
-  const reach = radius + CORNER_ARM_LENGTH;
+  const cornerLength = radius + CORNER_ARM_LENGTH;
   const arc = `A${radius} ${radius} 0 0 1`;
   const corners = [
-    `${left} ${top + reach}V${top + radius}${arc} ${left + radius} ${top}H${left + reach}`,
-    `${right - reach} ${top}H${right - radius}${arc} ${right} ${top + radius}V${top + reach}`,
-    `${right} ${bottom - reach}V${bottom - radius}${arc} ${right - radius} ${bottom}H${right - reach}`,
-    `${left + reach} ${bottom}H${left + radius}${arc} ${left} ${bottom - radius}V${bottom - reach}`,
+    `${left} ${top + cornerLength}V${top + radius}${arc} ${left + radius} ${top}H${left + cornerLength}`,
+    `${right - cornerLength} ${top}H${right - radius}${arc} ${right} ${top + radius}V${top + cornerLength}`,
+    `${right} ${bottom - cornerLength}V${bottom - radius}${arc} ${right - radius} ${bottom}H${right - cornerLength}`,
+    `${left + cornerLength} ${bottom}H${left + radius}${arc} ${left} ${bottom - radius}V${bottom - cornerLength}`,
   ];
   return { opening: `M${corners.join('L')}Z`, outline: `M${corners.join('M')}` };
 }

@@ -8,6 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { RADIUS, SPACING, useTheme } from '@/theme';
@@ -61,6 +62,7 @@ export function PhotoStage({
   isRejected,
   children,
 }: PhotoStageProps): ReactElement {
+  useAnnouncement(`${title} ${message}`);
   const isShortWindow = useIsShortWindow();
   const heightRatio = PHOTO_HEIGHT_RATIO[isShortWindow ? 'short' : 'regular'];
   const height = useWindowDimensions().height * heightRatio;
@@ -74,7 +76,7 @@ export function PhotoStage({
           </Stack>
         )}
       </PhotoFrame>
-      <Stack gap="sm" aria-live="polite">
+      <Stack gap="sm">
         <Text role="heading" variant={isShortWindow ? 'subtitle' : 'title'} align="center">
           {title}
         </Text>

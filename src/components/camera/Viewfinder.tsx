@@ -67,7 +67,7 @@ export function Viewfinder(props: ViewfinderProps): ReactElement {
         <LinearGradient
           colors={[`${colors.background}00`, `${colors.background}E6`, colors.background]}
           locations={[0, 0.22, 1]}
-          style={styles.shade}
+          style={styles.scrimGradient}
         />
         <Stack gap="sm">
           <Text variant={isShortWindow ? 'cardTitle' : 'subtitle'} align="center">
@@ -125,7 +125,7 @@ export function Viewfinder(props: ViewfinderProps): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   frame: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
-  shade: { position: 'absolute', left: 0, right: 0, bottom: 0, top: -SPACING.lg },
+  scrimGradient: { position: 'absolute', left: 0, right: 0, bottom: 0, top: -SPACING.lg },
   padded: { paddingHorizontal: SCREEN_PADDING },
   guideArea: {
     flex: 1,

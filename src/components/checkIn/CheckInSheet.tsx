@@ -8,9 +8,9 @@ import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useTapGuard } from '@/hooks/useTapGuard';
 
 import { Button } from '../Button';
+import { ErrorText } from '../ErrorText';
 import { Sheet } from '../Sheet';
 import { Stack } from '../Stack';
-import { Text } from '../Text';
 import { TextField } from '../TextField';
 import { FeelPicker, TagPicker } from './CheckInPickers';
 
@@ -43,7 +43,7 @@ export function CheckInSheet({
 
   return (
     <Sheet title="How's your skin?" onClose={onClose}>
-      {/* The pickers give way to the keyboard, so that the note and Save fit on a small phone. */}
+      {/* The pickers are hidden while typing, so that the note and Save fit on a small phone. */}
       {!isKeyboardVisible && (
         <Stack gap="xl">
           <Stack gap="sm">
@@ -52,9 +52,7 @@ export function CheckInSheet({
               onChange={(value) => onChange({ ...draft, feelScore: value })}
             />
             {isSubmitted && feelScore === null && (
-              <Text role="alert" variant="small" color="dangerText">
-                Choose how your skin feels to save.
-              </Text>
+              <ErrorText message="Choose how your skin feels to save." />
             )}
           </Stack>
           <TagPicker value={tags} onChange={(value) => onChange({ ...draft, tags: value })} />

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
 import type { CheckIn } from '@domain/progress/checkIn';
@@ -33,7 +32,6 @@ function createDraft(date: LocalDate, checkIn: CheckIn | undefined): CheckInDraf
 export function useCheckInEditor(): CheckInEditor {
   const { activity } = useDatabase();
   const today = useToday();
-  const isFocused = useIsFocused();
   const checkIns = usePartitions(activity.checkIns, [getMonth(today)]).items;
   const todaysCheckIn = checkIns.find(({ date }) => date === today);
   // An open sheet keeps its date when the routine date changes.
@@ -51,8 +49,7 @@ export function useCheckInEditor(): CheckInEditor {
   return {
     todaysCheckIn,
     openSheet: () => setOpenDate(today),
-    // A sheet is drawn above every screen, so it must not outlast the focus of its own.
-    sheet: openDate && isFocused && (
+    sheet: openDate && (
       <CheckInSheet
         draft={unsavedDraft?.date === openDate ? unsavedDraft : createDraft(openDate, savedCheckIn)}
         onChange={setUnsavedDraft}

@@ -38,7 +38,7 @@ export function Chat({ messages, context, conversation, onOpenAbout }: ChatProps
   const { draft, isBusy, sendQuestion, deleteThread } = conversation;
   const latest = messages.at(-1);
   const sendNotice = useSendNotice(conversation);
-  // No notice, such as the offer of Pro, competes with safety advice until the user types again.
+  // No notice, such as the offer of Pro, is shown with safety advice until the user types again.
   const isAdviceInFocus =
     latest?.date === context.today && latest.escalationLevel !== 'none' && draft === '';
   const notice = isAdviceInFocus ? null : sendNotice;

@@ -4,6 +4,7 @@ import { ActivityIndicator, TextInput, useWindowDimensions } from 'react-native'
 import { MAX_MESSAGE_LENGTH } from '@domain/contracts/coachReply';
 import { countCharacters } from '@domain/text/phrases';
 
+import { ErrorText } from '@/components/ErrorText';
 import { Icon } from '@/components/Icon';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -41,9 +42,11 @@ function CharacterCounter({ excessCount }: { excessCount: number }): ReactElemen
   return (
     <Row gap="md" justify="flex-end" style={styles.counter}>
       {excessCount > 0 && (
-        <Text role="alert" variant="caption" color="dangerText" style={styles.lengthError}>
-          That&apos;s {excessCount.toLocaleString('en-US')} over the limit. Shorten it to send.
-        </Text>
+        <ErrorText
+          variant="caption"
+          style={styles.lengthError}
+          message={`That's ${excessCount.toLocaleString('en-US')} over the limit. Shorten it to send.`}
+        />
       )}
       <Text variant="captionStrong" color={excessCount > 0 ? 'dangerText' : 'textSecondary'}>
         {characterCount.toLocaleString('en-US')} / {MAX_MESSAGE_LENGTH.toLocaleString('en-US')}

@@ -20,7 +20,7 @@ export function AboutButton({ onPress }: { onPress(): void }): ReactElement {
   );
 }
 
-/** The page that stands in for a thread without messages. */
+/** The page that replaces a thread without messages. */
 export function IntroPage({ onOpenAbout, children }: IntroPageProps): ReactElement {
   return (
     <ScrollView

@@ -44,7 +44,7 @@ export function useConversation(context: CoachContext, thread: Thread): Conversa
   const [draft, setDraft] = useState('');
 
   /** Keeps a draft that differs from `text`, as when the user taps a suggestion. */
-  function takeQuestion(text: string): CoachMessage {
+  function createQuestionFromDraft(text: string): CoachMessage {
     setDraft((current) => (current.trim() === text ? '' : current));
     return createQuestionMessage(services, text);
   }
@@ -65,7 +65,7 @@ export function useConversation(context: CoachContext, thread: Thread): Conversa
 
   function requestReply(text: string): void {
     // `reset` and an unmount both drop these callbacks, so a late reply cannot restore a thread.
-    request.mutate(takeQuestion(text), {
+    request.mutate(createQuestionFromDraft(text), {
       onSuccess: (reply, question) => showReply(question, reply),
       onError: (error) => restoreDraft(text, getErrorCode(error)),
     });
@@ -74,7 +74,7 @@ export function useConversation(context: CoachContext, thread: Thread): Conversa
   /** The server would answer a red flag with the same advice, so it needs no request and no gate. */
   async function answerQuestion(text: string): Promise<void> {
     const advice = findSafetyAdvice(text);
-    if (advice) return showReply(takeQuestion(text), { ...advice, suggestions: [] });
+    if (advice) return showReply(createQuestionFromDraft(text), { ...advice, suggestions: [] });
     await runWithPro('coach', () => void runWhenOnline(() => requestReply(text)));
   }
 

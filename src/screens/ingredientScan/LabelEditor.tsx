@@ -32,8 +32,8 @@ const HEADINGS = {
 
 /** While typing, the field fits above the keyboard and scrolls inside, so the caret stays visible. */
 const INPUT_HEIGHTS = {
-  regular: { resting: 310, typing: 200 },
-  short: { resting: 220, typing: 110 },
+  regular: { keyboardHidden: 310, keyboardVisible: 200 },
+  short: { keyboardHidden: 220, keyboardVisible: 110 },
 };
 
 /** Recognised text has a comma between names, so a short list shows before it is rated. */
@@ -130,7 +130,7 @@ export function LabelEditor({
           autoCorrect={false}
           spellCheck={false}
           autoCapitalize="none"
-          style={{ height: inputHeights[isKeyboardVisible ? 'typing' : 'resting'] }}
+          style={{ height: inputHeights[isKeyboardVisible ? 'keyboardVisible' : 'keyboardHidden'] }}
         />
       </Stack>
     </Screen>

@@ -26,7 +26,7 @@ const MESSAGES: Record<Exclude<UnavailableReason, 'loading'>, ErrorCopy> = {
   },
 };
 
-/** Stands where the plans would be. */
+/** Replaces the plans while there are no offers. */
 export function OffersUnavailable({ reason }: { reason: UnavailableReason }): ReactElement {
   if (reason === 'loading') {
     return (

@@ -59,10 +59,10 @@ function RoutineSummary({ period }: { period: Period }): ReactElement {
   );
 }
 
-/** Leads with the feature that the user tapped, or with his own two routines. */
+/** Shows the feature that the user tapped, or his own two routines. */
 export function PaywallHero({ feature }: { feature: ProFeature }): ReactElement {
   const benefit = feature === 'routine' ? null : BENEFITS[feature];
-  const illustrationSize = useIsShortWindow() ? 64 : 112;
+  const isShortWindow = useIsShortWindow();
   if (!benefit?.illustration) {
     return (
       <FeatureCard style={styles.card}>
@@ -75,9 +75,9 @@ export function PaywallHero({ feature }: { feature: ProFeature }): ReactElement 
   return (
     <FeatureCard accessible style={styles.card}>
       <Row gap="lg">
-        <Illustration name={benefit.illustration} size={illustrationSize} />
+        <Illustration name={benefit.illustration} size={isShortWindow ? 48 : 112} />
         <Stack gap="xs" isFlexible>
-          <Text variant="cardTitle">{benefit.name}</Text>
+          {!isShortWindow && <Text variant="cardTitle">{benefit.name}</Text>}
           <Text variant="small" color="textSecondary">
             {benefit.description}
           </Text>

@@ -20,7 +20,7 @@ const SECTIONS: ListSection[] = [
         icon: 'calendar-outline',
         label: 'History',
         description:
-          'Your streak, check-ins, scan results, saved labels and chat. Check-in notes never leave the phone.',
+          'Your streak, check-ins, scan results, saved labels and chat. Check-in notes are never sent to us.',
       },
     ],
   },
@@ -79,7 +79,7 @@ export function PrivacyScreen(): ReactElement {
       <ListSections sections={SECTIONS} />
       <Notice
         icon="trash-outline"
-        message="Delete all data, in Settings, erases your history, photos and account. We hold no copy of your history, so uninstalling Basin erases it too."
+        message="Delete all data, in Settings, erases your history, photos and account. We hold no copy of your history, so only your phone's own backup can bring it to a new phone."
       />
     </Screen>
   );

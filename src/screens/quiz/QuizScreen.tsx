@@ -18,6 +18,7 @@ import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useTapGuard } from '@/hooks/useTapGuard';
 import type { ScreenProps } from '@/navigation/routes';
@@ -45,6 +46,7 @@ export function QuizScreen({ navigation }: ScreenProps<'Quiz'>): ReactElement {
   const goBack = (): void =>
     questionIndex === 0 ? navigation.goBack() : setQuestionIndex(questionIndex - 1);
   useAndroidBack(goBack);
+  useAnnouncement(question.title);
   // iOS's back swipe would leave the quiz and discard the answers.
   useEffect(
     () => navigation.setOptions({ gestureEnabled: questionIndex === 0 }),

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { PERIOD_LABELS, PERIODS, type RoutineStep } from '@domain/routine/routine';
+import { PERIOD_LABELS, PERIODS } from '@domain/routine/routine';
 
 import { PeriodArtwork } from '@/components/artwork/PeriodArtwork';
 import { Button } from '@/components/Button';
@@ -23,8 +23,8 @@ import { useToday } from '@/providers/NowProvider';
 import { useDatabase } from '@/providers/session';
 
 import { CostCard } from './CostCard';
-import { OwnProductSheet } from './OwnProductSheet';
 import { StepCard } from './StepCard';
+import { useOwnProductEditor } from './useOwnProductEditor';
 
 const PERIOD_OPTIONS = PERIODS.map((value) => ({ value, label: PERIOD_LABELS[value] }));
 const NUMBER_WORDS = ['no', 'one', 'two', 'three', 'four'];
@@ -37,7 +37,7 @@ export function RoutineOverviewScreen({
   const database = useDatabase();
   const { profile } = useRegimen();
   const { steps, day, isComplete, fraction, durationSeconds } = useDailyRoutine(period, useToday());
-  const [editedStep, setEditedStep] = useState<RoutineStep | null>(null);
+  const productEditor = useOwnProductEditor();
   const startLabel = `${fraction > 0 ? 'Continue' : 'Start'} ${getRoutineTitle(period).toLowerCase()}`;
   return (
     <Screen
@@ -69,7 +69,7 @@ export function RoutineOverviewScreen({
             {step.availability === 'locked' ? (
               <LockedTreatmentRow step={step} />
             ) : (
-              <StepCard step={step} day={day} onEditProduct={() => setEditedStep(step)} />
+              <StepCard step={step} day={day} onEditProduct={() => productEditor.openSheet(step)} />
             )}
           </Reveal>
         ))}
@@ -86,7 +86,7 @@ export function RoutineOverviewScreen({
           {"We'll fit each step's shaving or beard advice to it."}
         </Text>
       </Section>
-      {editedStep && <OwnProductSheet step={editedStep} onClose={() => setEditedStep(null)} />}
+      {productEditor.sheet}
     </Screen>
   );
 }

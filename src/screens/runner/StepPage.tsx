@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, useWindowDimensions } from 'react-native';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { StepArtwork } from '@/components/artwork/StepArtwork';
 import { Card } from '@/components/Card';
@@ -8,6 +8,7 @@ import { Reveal } from '@/components/Reveal';
 import { StepExplanation } from '@/components/routine/StepExplanation';
 import { StepProduct } from '@/components/routine/StepProduct';
 import { Stack } from '@/components/Stack';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { DailyStep } from '@/hooks/useDailyRoutine';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useOwnProductLookup } from '@/hooks/useOwnProductLookup';
@@ -33,10 +34,7 @@ export function StepPage({ step, stepNumber, stepCount }: StepPageProps): ReactE
   const productName = useOwnProductLookup()(step) ?? (pick && `${pick.brand} ${pick.name}`);
   const label = `Step ${stepNumber} of ${stepCount} · ${step.title}`;
   // Screen-reader focus stays on the Done button, so the new page has to be announced.
-  useEffect(
-    () => AccessibilityInfo.announceForAccessibility(`${label}. ${step.instruction}`),
-    [label, step.instruction],
-  );
+  useAnnouncement(`${label}. ${step.instruction}`);
   return (
     <Stack gap="xl">
       <Reveal>

@@ -13,7 +13,7 @@ export function useStartIngredientScan(): (params: RootParamList['IngredientScan
   const { runWithPro } = useProAccess();
   const runWhenOnline = useRunWhenOnline();
 
-  /** A count that cannot be read lets the scan start, because the server has the last word. */
+  /** A count that cannot be read lets the scan start, because the server enforces the quota. */
   async function isQuotaUsed(): Promise<boolean> {
     if (isPro) return false;
     const count =
@@ -24,7 +24,9 @@ export function useStartIngredientScan(): (params: RootParamList['IngredientScan
   return async (params) => {
     const openScanner = (): void =>
       void runWhenOnline(() => navigation.navigate('IngredientScan', params));
-    if (await isQuotaUsed()) await runWithPro('ingredientScans', openScanner);
+    const isLocked = await isQuotaUsed();
+    if (!navigation.isFocused()) return;
+    if (isLocked) await runWithPro('ingredientScans', openScanner);
     else openScanner();
   };
 }

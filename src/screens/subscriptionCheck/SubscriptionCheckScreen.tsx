@@ -10,14 +10,14 @@ import { useResumeLockedAction } from '@/hooks/useProAccess';
 import type { ScreenProps } from '@/navigation/routes';
 import { useSession } from '@/providers/session';
 
-/** Stands in for the paywall when a subscriber's entitlement cannot be verified. */
+/** Replaces the paywall when a subscriber's entitlement cannot be verified. */
 export function SubscriptionCheckScreen({
   navigation,
   route,
 }: ScreenProps<'SubscriptionCheck'>): ReactElement {
   const { entitlements } = useSession();
   const resumeLockedAction = useResumeLockedAction();
-  const check = useMutation({ mutationFn: entitlements.verify });
+  const check = useMutation({ mutationFn: entitlements.verifyEntitlement });
 
   function checkAgain(): void {
     check.mutate(undefined, {

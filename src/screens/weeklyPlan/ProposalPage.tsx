@@ -36,11 +36,11 @@ export function ProposalPage({ plan, tapGuard }: ProposalPageProps): ReactElemen
   const { changes, checkIns, summary, weekStart } = plan;
   const { isBusy, runGuarded } = tapGuard;
 
-  async function handleAccept(): Promise<void> {
+  async function handlePlanAcceptance(): Promise<void> {
     if (await saveOrReport(acceptPlan(database, plan, today))) playHaptic('routineDone');
   }
 
-  async function handleDecline(): Promise<void> {
+  async function handlePlanDecline(): Promise<void> {
     if (!(await saveOrReport(declinePlan(database, plan)))) return;
     showToast('Kept as it is. Your next plan is on Monday.');
     navigation.goBack();
@@ -51,12 +51,16 @@ export function ProposalPage({ plan, tapGuard }: ProposalPageProps): ReactElemen
       header={<NavigationBar />}
       footer={
         <>
-          <Button label="Accept" isBusy={isBusy} onPress={() => void runGuarded(handleAccept)} />
+          <Button
+            label="Accept"
+            isBusy={isBusy}
+            onPress={() => void runGuarded(handlePlanAcceptance)}
+          />
           <Button
             label="Keep current"
             variant="text"
             isBusy={isBusy}
-            onPress={() => void runGuarded(handleDecline)}
+            onPress={() => void runGuarded(handlePlanDecline)}
           />
         </>
       }

@@ -45,7 +45,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         />
       )}
       <Reveal>
-        <BrandDial size={isShort ? 96 : 168} />
+        <BrandDial size={isShort || isDeletionPending ? 96 : 168} />
       </Reveal>
       <Reveal index={1} style={styles.text}>
         <Text variant="label" color="textSecondary">

@@ -26,7 +26,12 @@ function Preview({ ref, facing, isTorchOn, onReady, onError }: CameraPreviewProp
 }
 
 export const deviceCamera: Camera = {
-  getPermissionStatus: async () => (await ExpoCamera.getCameraPermissionsAsync()).status,
+  async getPermissionStatus() {
+    // Android reports an expired one-time grant as denied, although the app may ask again.
+    const { granted, canAskAgain } = await ExpoCamera.getCameraPermissionsAsync();
+    if (granted) return 'granted';
+    return canAskAgain ? 'undetermined' : 'denied';
+  },
   requestPermission: async () => (await ExpoCamera.requestCameraPermissionsAsync()).status,
   Preview,
 };

@@ -1,6 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
@@ -12,9 +11,13 @@ import { useTheme } from '@/theme';
 
 import type { Inputs, TimePickerProps } from './Inputs';
 
-/** The date is one on which no time zone changes to or from daylight saving. */
+// The pickers work in UTC, because Hermes keeps the time zone in which the app launched.
 function toPickerDate(time: TimeOfDay): Date {
-  return new Date(`2025-01-15T${time}:00`);
+  return new Date(`2025-01-15T${time}Z`);
+}
+
+function fromPickerDate(date: Date): TimeOfDay {
+  return date.toISOString().slice(11, 16);
 }
 
 function IosTimePicker({
@@ -27,13 +30,14 @@ function IosTimePicker({
   return (
     <DateTimePicker
       mode="time"
+      timeZoneName="UTC"
       display="compact"
       accessibilityLabel={accessibilityLabel}
       value={toPickerDate(value)}
       disabled={isDisabled}
       themeVariant={scheme}
       accentColor={colors.accent}
-      onValueChange={(_event, date) => onChange(format(date, 'HH:mm'))}
+      onValueChange={(_event, date) => onChange(fromPickerDate(date))}
     />
   );
 }
@@ -47,8 +51,9 @@ function AndroidTimePicker({
   const openDialog = (): void =>
     DateTimePickerAndroid.open({
       mode: 'time',
+      timeZoneName: 'UTC',
       value: toPickerDate(value),
-      onValueChange: (_event, date) => onChange(format(date, 'HH:mm')),
+      onValueChange: (_event, date) => onChange(fromPickerDate(date)),
     });
   return (
     <Chip

@@ -10,7 +10,13 @@ function isConnected(state: NetworkState): boolean {
 export const deviceNetwork: Network = {
   isOnline: async () => isConnected(await getNetworkStateAsync()),
   subscribe(listener) {
-    const subscription = addNetworkStateListener((state) => listener(isConnected(state)));
+    // Android also reports changes of bandwidth and signal, which leave the connection as it was.
+    let wasConnected: boolean | undefined;
+    const subscription = addNetworkStateListener((state) => {
+      if (isConnected(state) === wasConnected) return;
+      wasConnected = isConnected(state);
+      listener(wasConnected);
+    });
     return () => subscription.remove();
   },
 };

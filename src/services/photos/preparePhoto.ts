@@ -5,7 +5,7 @@ import type { JpegFormat, JpegPhoto, Photos } from './Photos';
 export const LABEL_FORMAT: JpegFormat = { maxEdgePixels: 1600, quality: 0.8 };
 export const SELFIE_FORMAT: JpegFormat = { maxEdgePixels: 1280, quality: 0.92 };
 
-/** The size gives way instead of the quality, because JPEG artefacts change the skin scores. */
+/** The size is reduced instead of the quality, because JPEG artefacts change the skin scores. */
 const EDGE_SCALES = [1, 0.85, 0.7, 0.5];
 const MAX_BASE64_LENGTH = (MAX_IMAGE_BYTES / 3) * 4;
 

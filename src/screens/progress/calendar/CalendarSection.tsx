@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -64,7 +63,6 @@ export function CalendarSection(): ReactElement {
   const excusedDates = useStore(travelLog.state, (log) => log.excusedDates);
   const today = useToday();
   const quizDate = useQuizDate();
-  const isFocused = useIsFocused();
   const [monthOffset, setMonthOffset] = useState(0);
   const [selectedDate, setSelectedDate] = useState<LocalDate | null>(null);
 
@@ -124,9 +122,7 @@ export function CalendarSection(): ReactElement {
         </Stack>
         <CalendarLegend />
       </Card>
-      {selectedDate && isFocused && (
-        <DaySheet date={selectedDate} onClose={() => setSelectedDate(null)} />
-      )}
+      {selectedDate && <DaySheet date={selectedDate} onClose={() => setSelectedDate(null)} />}
     </Section>
   );
 }

@@ -26,7 +26,7 @@ const INITIAL_WIDTH = 308;
 const TOOLTIP_HEIGHT = 24;
 
 export interface ScoreChartProps {
-  /** The summary that a screen reader speaks in place of the drawing. */
+  /** The summary that a screen reader speaks instead of the drawing. */
   accessibilityLabel: string;
   points: readonly ScorePoint[];
   range: DateRange;
