@@ -25,7 +25,7 @@ export interface Scene {
 
 /** What the preview exposes to the screenshot script and the benchmark, as `window.sceneController`. */
 export interface SceneController {
-  /** Every scene, with null in place of each step that is a function. */
+  /** Every scene, with null instead of each step that is a function. */
   scenes: (Pick<Scene, 'name' | 'isErrorExpected'> & { steps: (UserAction | null)[] })[];
   services: FakeServices;
   /** Launches the app on `services` as they are. */

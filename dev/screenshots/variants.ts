@@ -5,10 +5,12 @@ import { MAX_FONT_SCALE } from '@/theme/typography';
 const PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
 const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
 
+type Device = typeof PHONE;
+
 /** The scale of the largest text size that iOS offers outside its accessibility settings. */
 const LARGE_TEXT_SCALE = 1.35;
 
-async function setDevice(page: Page, { width, height, insets }: typeof PHONE): Promise<void> {
+export async function setDevice(page: Page, { width, height, insets }: Device): Promise<void> {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.setViewportSize({ width, height });
@@ -16,6 +18,7 @@ async function setDevice(page: Page, { width, height, insets }: typeof PHONE): P
 
 /** Makes the window tall enough to show all of the content that scrolls. */
 async function expandToContent(page: Page): Promise<void> {
+  await page.emulateMedia({ colorScheme: 'light' });
   const hiddenHeight = await page.evaluate(() => {
     const scrollViews = [...document.querySelectorAll('div:not([aria-hidden="true"] *)')].filter(
       (element) => ['auto', 'scroll'].includes(getComputedStyle(element).overflowY),
@@ -49,16 +52,20 @@ function enlargeText(page: Page): Promise<void> {
   }, scales);
 }
 
-export async function resetVariant(page: Page): Promise<void> {
-  await page.emulateMedia({ colorScheme: 'light' });
-  await setDevice(page, PHONE);
-}
-
-/** By output directory, in the order of capture. `large-text` cannot be undone, so it is last. */
-export const VARIANTS: Record<string, (page: Page) => Promise<void>> = {
-  light: async () => undefined,
-  dark: (page) => page.emulateMedia({ colorScheme: 'dark' }),
-  small: (page) => setDevice(page, SMALL_PHONE),
-  'full-length': expandToContent,
-  'large-text': enlargeText,
-};
+/** Each device replays the scene, because a sheet and a scroll position depend on the window. */
+export const DEVICE_RUNS: {
+  device: Device;
+  variants: Record<string, (page: Page) => Promise<void>>;
+}[] = [
+  {
+    device: PHONE,
+    // By output directory, in the order of capture.
+    variants: {
+      light: async () => undefined,
+      dark: (page) => page.emulateMedia({ colorScheme: 'dark' }),
+      'full-length': expandToContent,
+    },
+  },
+  { device: PHONE, variants: { 'large-text': enlargeText } },
+  { device: SMALL_PHONE, variants: { small: async () => undefined } },
+];
