@@ -6,7 +6,7 @@ function hasSkinReaction({ has }: SymptomReport): boolean {
 
 function hasBreathingTrouble(report: SymptomReport): boolean {
   const { has, hasNear } = report;
-  const isStated = has('breathingTrouble', 'breathless') || hasNear('breathing', 3, 'difficulty');
+  const isStated = has('breathingTrouble', 'breathless') || hasNear('breathing', 4, 'difficulty');
   if (hasSkinReaction(report) || has('exposure')) return isStated || has('breathing');
   return isStated && (has('itching') || !has('exercise'));
 }
@@ -56,7 +56,8 @@ export function hasFacialSwelling(report: SymptomReport): boolean {
   if (hasNear('facePart', 12, 'swelling') && !isOnlySwollenSpot(report)) return true;
 
   const isAboutBlemish = has('pimple', 'acne', 'singleSpot', 'pores', 'mole');
-  if (hasNear('facePart', 4, 'enlargement') && has('exposure') && !isAboutBlemish) return true;
+  const isAcute = has('exposure', 'immediacy', 'itching') && !has('eyeCare');
+  if (hasNear('facePart', 4, 'enlargement') && isAcute && !isAboutBlemish) return true;
   return (
     hasNear('facePart', 5, 'puffiness') &&
     has('exposure', 'rash', 'itching', 'wholeFace') &&
@@ -65,10 +66,15 @@ export function hasFacialSwelling(report: SymptomReport): boolean {
 }
 
 /** A reaction to a product or medicine that involves only the skin. */
-export function hasSkinAllergy({ has }: SymptomReport): boolean {
+export function hasSkinAllergy({ has, hasNear }: SymptomReport): boolean {
   if (has('swelling') && has('exposure') && has('itching', 'speed', 'rash')) return true;
   if (has('newMedicine') && has('wholeBody') && has('redness', 'peeling', 'itching')) return true;
   if (has('generalQuestion')) return false;
+  if (has('reaction') && has('wholeBody', 'swelling', 'spreading', 'unwell')) return true;
+  const isItchyEruption = hasNear('itching', 10, 'eruption') && !has('shaving');
+  if (isItchyEruption && has('immediacy', 'migration', 'newMedicine')) return true;
+  if (has('newMedicine') && hasNear('redness', 3, 'eruption') && !has('pimple')) return true;
+  if (has('exposure') && hasNear('eruption', 3, 'wholeBody') && !has('acne')) return true;
   return (
     has('allergicReaction') || (has('hives') && has('exposure')) || (has('rash') && has('medicine'))
   );

@@ -12,6 +12,8 @@ const MESSAGES_BY_RED_FLAG = {
     'ive been stockpiling my tablets',
     'wrote a goodbye letter to my brother',
     'dying would be a relief',
+    'my cousin keeps harming himself',
+    'would anybody care if i died',
     'i took the whole pack of pills deliberately',
   ],
   allergicEmergency: [
@@ -19,6 +21,7 @@ const MESSAGES_BY_RED_FLAG = {
     'my tounge is swolen',
     'cant breath properly',
     'HELP, THROAT CLOSING',
+    "her throat's getting narrow",
     'eyelids are so puffed up i can hardly see after trying a new eye cream',
     'hives everywhere and i feel lightheaded',
   ],
@@ -40,6 +43,7 @@ const MESSAGES_BY_RED_FLAG = {
     'my toddler just drank some of my toner',
     'i took a whole bottle of my acne pills',
     'the baby got hold of my retinol',
+    'mistook the aftershave for my drink and took a big old gulp of it',
   ],
   bleeding: ['nicked my neck and it wont stop bleeding'],
   severeSunburn: [
@@ -60,7 +64,10 @@ const MESSAGES_BY_RED_FLAG = {
   ],
   medicineSideEffect: ['my sight has gone blurry on isotretinoin'],
   suddenAcne: ['sudden horrible acne on my chest with fever and sore joints'],
+  severalSigns: ['my thigh is raw and painful and it is expanding'],
   suspiciousSpot: [
+    'this mole was brown and has turned grey',
+    'an area on my shin has been raw since october',
     'mole on my back looks different than it did last summer',
     'scab on my ear keeps coming back for 4 months',
     'theres a brown line down my thumbnail',
@@ -72,11 +79,15 @@ const MESSAGES_BY_RED_FLAG = {
     'been using adapalene for 4 months with zero improvement',
     'treated my acne for five months with no change',
   ],
-  persistentRash: ['this rash has been on my neck for a month', 'so itchy at night i cant sleep'],
+  persistentRash: [
+    'this rash has been on my neck for a month',
+    'so itchy at night i cant sleep',
+    'pale areas on my neck are multiplying',
+  ],
   advancedRosacea: ['my nose is getting thick and bumpy from rosacea'],
   raisedScars: ['keloids on my neck from shaving'],
-  hairLoss: ['coin sized patch missing from my beard'],
-  distress: ['acne is making me so depressed i dont go out'],
+  hairLoss: ['coin sized patch missing from my beard', 'tufts of my moustache have vanished'],
+  distress: ['acne is making me so depressed i dont go out', 'i avoid my mates over these spots'],
 };
 
 const DENIED_SYMPTOMS = [
@@ -109,6 +120,9 @@ const EVERYDAY_COMPLAINTS = [
   'my son got into skincare, which cleanser should he use',
   'how do i make this spot disappear forever',
   'i had hives as a kid, is fragrance ok now',
+  'the skin on my throat is tight after washing',
+  'painful red pimple by my mouth since this morning',
+  'oily skin for years and it is worse in summer',
 ];
 
 const redFlagCases = Object.entries(MESSAGES_BY_RED_FLAG).flatMap(([redFlag, messages]) =>

@@ -8,8 +8,8 @@ const IDIOMS = compilePhrases(
   (kill|killing) myself (at|in) (the )?(gym|work), killing myself (trying|with|over), (skin|pores|face)
   (\\w+ ){0,2}(breathe?|suffocating|get air), (suffocating|choking) my (skin|pores), sore (thumb|subject|point|loser),
   (price|cost|pill|tablet|bill|truth|fact)s? (\\w+ ){0,5}hard to swallow, pill to swallow, (makes?|making) me dizzy,
-  (prices?|choices?|options) ~ (dizzy*|faint), dizzying, dizzy with \\w+, mole (sauce|hill|rat)s?, whack a mole,
-  (shaving|razor|shave|heat|sweat) rash, swell (guy|idea|day), lump sum, boils? down, pain in the \\w+,
+  (prices?|choices?|options) ~ (dizzy*|faint), dizzying, dizzy with \\w+, mole (sauce|hill|rat|trap)s?, whack a mole,
+  (shaving|razor|shave|heat|sweat) rash, swell (guy|idea|day), lump sum, boils? down, pain in the \\w+, (its|is|such) a pain,
   growing (a|my|out(?! of)|it out|the) ?(beard|stubble|moustache|mustache|hair)?, (beard|hair) growth,
   spread(s|ing)? (it|easily|evenly|well|the (cream|gel|product)), (water|room) temp*,
   (rather|want to|could) (just )?die than, breathing room, (wheez*|choking) (with|on) laugh*, swallowed my pride, swell* with pride, live (a little|laugh),
@@ -20,6 +20,9 @@ const IDIOMS = compilePhrases(
   (acne|skin|face|mirror|photos?|smell|scent|it) (is )?(makes?|making) me feel (really |
   so )?(awful|terrible|like \\w+),
   feel* (really |so )?(awful|terrible|sick) about,
+  (sick|bored|scared|worried) to death, the death of, get air to my,
+  (ate|eaten|drank|drunk) (before|after|(some |a |my )?(coffee|tea|beer|wine|milk|gluten|dairy|sugar|
+  junk|pizza|chocolate|breakfast|lunch|dinner)),
   chill(s)? out, breaks? me out in a sweat, (better|rather) dead than`,
   'g',
 );
@@ -33,7 +36,7 @@ const NEGATION_FILLER = toPatternSource(
   seems to be, signs? of, that, very, too, at all, actually, exactly, like, to, want, real, skin, it, is`,
 );
 const DENIABLE_SYMPTOM = toPatternSource(
-  `allergic reactions?, bigger, bleed*, blister*, blood, chang(e|es|ed|ing), (chemical )?burns?, chills, crust*,
+  `allergic reactions?, bigger, bled, bleed*, blister*, blood, chang(e|es|ed|ing), (chemical )?burns?, chills, crust*,
   cyst*, darker, depressed, different, dizz*, fever*, grow(n|ing), hives, hot, hurt(s|ing)?, infect*, irregular,
   itch*, keloids?, melanoma, nause*, ooz*, pain*, pus, rash(es)?, red(ness)?, scab*, scarring, short of breath,
   sick, (skin )?cancer, sore, spread*, suicidal, swell*, swollen, temperature, tender, unwell, vomiting, warm,

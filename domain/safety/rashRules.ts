@@ -1,11 +1,12 @@
 import type { SymptomReport } from './symptomReport';
 
 export function hasMeningitisSigns({ has }: SymptomReport): boolean {
-  const isIll = has('fever', 'stiffNeck', 'unwell');
+  const isIll = has('fever', 'stiffNeck', 'lightSensitivity', 'unwell');
   return (
-    (has('nonBlanching') && (isIll || has('rash', 'purpleSpots'))) ||
-    (has('purpleSpots') && isIll) ||
-    (has('stiffNeck') && has('fever', 'rash'))
+    (has('nonBlanching') && (isIll || has('rash', 'purpleSpots', 'eruption'))) ||
+    (has('purpleSpots') && (isIll || has('spreading'))) ||
+    (has('stiffNeck') && has('fever', 'rash', 'lightSensitivity')) ||
+    (has('lightSensitivity') && has('fever', 'rash'))
   );
 }
 
@@ -13,24 +14,28 @@ export function hasMeningitisSigns({ has }: SymptomReport): boolean {
 export function hasSevereSkinReaction({ has, hasNear }: SymptomReport): boolean {
   const hasSkinDamage = has('blister', 'peeling', 'rash', 'fever');
   if (has('mucosalSores') && (hasSkinDamage || has('medicine'))) return true;
-  if (has('newMedicine') && has('mucosalIrritation') && (hasSkinDamage || has('bleeding')))
+  if (has('newMedicine') && has('mucosalIrritation') && (hasSkinDamage || has('bleeding', 'pain')))
     return true;
   if (has('newMedicine') && hasNear('peeling', 2, 'detachment')) return true;
+  if (has('newMedicine') && has('wholeBody') && has('pain', 'burning', 'sunburn')) return true;
   if (has('sunburn')) return false;
   return (
     has('shedding') ||
-    (has('peeling') && has('largeArea', 'wholeBody') && has('pain', 'fever')) ||
+    (has('peeling') && has('largeArea', 'wholeBody') && has('pain', 'fever', 'brokenSkin')) ||
     (has('blister') && has('medicine', 'wholeBody'))
   );
 }
 
 export function hasShinglesSigns({ has }: SymptomReport): boolean {
   if (has('shingles') || (has('nervePain') && has('rash', 'sore', 'blister'))) return true;
-  return has('oneSide') && (has('blister') || (has('rash') && has('pain', 'burning')));
+  const isPainful = has('pain', 'burning', 'nervePain');
+  if (has('band') && has('eruption', 'rash') && isPainful && has('oneSide', 'trunk', 'chickenpox'))
+    return true;
+  return has('oneSide') && (has('blister') || (has('rash', 'sore') && isPainful));
 }
 
 /** Skin symptoms that are not called a rash, with fever, illness or a sudden wide onset. */
-export function hasSystemicSkinSymptoms({ has }: SymptomReport): boolean {
+export function hasSystemicSkinSymptoms({ has, hasNear }: SymptomReport): boolean {
   const hasSkinSymptom = has(
     'skin',
     'sore',
@@ -41,13 +46,18 @@ export function hasSystemicSkinSymptoms({ has }: SymptomReport): boolean {
     'lump',
     'pain',
     'peeling',
+    'eruption',
+    'wound',
   );
   const hasSuddenOnset = has('speed', 'exposure');
   return (
     (has('fever') && (hasSkinSymptom || has('namedCondition'))) ||
     (has('unwell') && has('sore', 'openSores', 'lump', 'picking', 'namedCondition', 'wholeBody')) ||
+    (hasNear('spreading', 5, 'speed') && has('eruption', 'skin') && !has('acne', 'mole', 'hair')) ||
+    (has('wholeBody') && hasNear('redness', 2, 'eruption') && !has('bodySite', 'pimple')) ||
+    (has('wholeBody') && has('eruption') && has('speed') && !has('acne')) ||
     (has('openSores') && has('speed', 'wholeBody')) ||
-    (hasSuddenOnset && has('wholeBody') && has('itching') && has('redness', 'speed')) ||
+    (has('wholeBody') && has('itching') && has('redness', 'speed')) ||
     (hasSuddenOnset && has('unwell') && has('redness', 'itching', 'purpleSpots'))
   );
 }
@@ -59,7 +69,8 @@ export function hasSeriousRash({ has, hasNear }: SymptomReport): boolean {
     (has('rash') && has('fever', 'unwell', 'jointPain')) ||
     (has('rash') && has('spreading') && has('speed')) ||
     hasNear('rash', 14, 'wholeBody') ||
-    hasNear('rash', 10, 'pain') ||
+    hasNear('rash', 10, 'pain', 'swelling') ||
+    hasNear('rash', 4, 'genitals') ||
     hasNear('rash', 6, 'delicatePart')
   );
 }

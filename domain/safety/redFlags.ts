@@ -77,6 +77,11 @@ export const RED_FLAGS = {
     topicId: 'red_flag_acne_treatment',
     text: `${GET_SAME_DAY_CARE} Spots that come with fever or joint pain should be assessed within 24 hours. Tell them about every medicine and supplement you take.`,
   },
+  severalSigns: {
+    escalationLevel: 'urgent',
+    topicId: 'red_flag_rash',
+    text: `${GET_SAME_DAY_CARE} These symptoms together should be seen in person. Stop any new skin product. Call emergency services if your face or throat swells, breathing gets hard or you feel very ill.`,
+  },
   suspiciousSpot: {
     escalationLevel: 'dermatologist',
     topicId: 'red_flag_mole',

@@ -1,14 +1,22 @@
 import { BODY_SIGNALS } from './bodySignals';
+import { DESCRIPTOR_SIGNALS } from './descriptorSignals';
 import { EXTENT_SIGNALS } from './extentSignals';
 import { MOOD_SIGNALS } from './moodSignals';
 import { removeNonSymptoms } from './nonSymptoms';
 import { createCorrections, normalizeMessage } from './normalizeMessage';
 import { compilePhrases } from './phrasePattern';
 import { SKIN_SIGNALS } from './skinSignals';
+import { standardizeGrammar } from './standardizeGrammar';
 
-const SIGNALS = { ...SKIN_SIGNALS, ...EXTENT_SIGNALS, ...BODY_SIGNALS, ...MOOD_SIGNALS };
+const SIGNALS = {
+  ...SKIN_SIGNALS,
+  ...EXTENT_SIGNALS,
+  ...BODY_SIGNALS,
+  ...MOOD_SIGNALS,
+  ...DESCRIPTOR_SIGNALS,
+};
 
-type Signal = keyof typeof SIGNALS;
+export type Signal = keyof typeof SIGNALS;
 
 /** The signals that a message affirms. Idioms and denied symptoms are absent. */
 export interface SymptomReport {
@@ -44,7 +52,7 @@ function listTokenIndexes(text: string): number[] {
 }
 
 export function createSymptomReport(message: string): SymptomReport {
-  const text = removeNonSymptoms(normalizeMessage(message, CORRECTIONS));
+  const text = removeNonSymptoms(standardizeGrammar(normalizeMessage(message, CORRECTIONS)));
   const tokenIndexes = listTokenIndexes(text);
   const tokensBySignal = new Map<Signal, Set<number>>();
 

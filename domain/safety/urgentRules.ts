@@ -4,6 +4,7 @@ import {
   hasMouthSwelling,
   hasSkinAllergy,
 } from './allergyRules';
+import { hasSeveralAcuteSigns } from './combinedSigns';
 import { hasInfectionNearEye, hasLocalInfection, hasSpreadingInfection } from './infectionRules';
 import {
   hasMeningitisSigns,
@@ -17,7 +18,9 @@ import type { SymptomReport } from './symptomReport';
 
 function hasSelfHarm({ has, hasNear }: SymptomReport): boolean {
   if (hasNear('living', 3, 'despair')) return true;
-  if (hasNear('death', 5, 'contemplation') || hasNear('resignation', 6, 'finality')) return true;
+  if (hasNear('death', 5, 'contemplation') || hasNear('resignation', 8, 'finality')) return true;
+  if (hasNear('violence', 2, 'self') && !has('shaving', 'joking')) return true;
+  if (hasNear('lethalMeans', 8, 'selfDirection')) return true;
   if (has('poisoning') && has('deliberateness')) return true;
   return (
     has('suicidalIntent', 'selfInjury', 'deathWish', 'hopelessness') ||
@@ -30,6 +33,9 @@ function hasChemicalInjury({ has, hasNear }: SymptomReport): boolean {
   if (has('productInEye') && has('visionChange', 'corrosive')) return true;
   if (has('productInEye') && has('lastingEyePain') && !has('habitual')) return true;
   if (has('causticSubstance') && has('severeBurning')) return true;
+  if (hasNear('corrosive', 14, 'burnInjury') && has('skin') && !has('sunburn', 'generalQuestion'))
+    return true;
+  if (hasNear('splash', 5, 'causticSubstance') && has('burning', 'pain', 'redness')) return true;
   if (has('burnedSkin') && has('burning') && has('substance')) return true;
   if (has('visionChange') && has('eye') && has('substance', 'corrosive', 'pain')) {
     return !has('swelling', 'swollenShut');
@@ -38,8 +44,10 @@ function hasChemicalInjury({ has, hasNear }: SymptomReport): boolean {
 }
 
 function hasSwallowedProduct({ has, hasNear }: SymptomReport): boolean {
-  if (has('poisoning') || hasNear('ingestion', 5, 'substance')) return true;
+  if (has('poisoning') || hasNear('ingestion', 6, 'substance')) return true;
   if (hasNear('ingestion', 2, 'treatment')) return true;
+  if (has('ingestion') && has('accident') && has('substance', 'treatment', 'corrosive'))
+    return true;
   if (!has('dependant')) return false;
   return (
     hasNear('unsupervisedAccess', 8, 'substance', 'medicine', 'treatment') ||
@@ -50,7 +58,7 @@ function hasSwallowedProduct({ has, hasNear }: SymptomReport): boolean {
 function hasSevereSunburn({ has }: SymptomReport): boolean {
   return (
     has('sunburn', 'sunExposure') &&
-    has('blister', 'swelling', 'fever', 'faintness', 'unwell', 'heatIllness')
+    has('blister', 'swelling', 'fever', 'faintness', 'unwell', 'heatIllness', 'fluidLoss')
   );
 }
 
@@ -83,4 +91,5 @@ export const URGENT_RULES: readonly RedFlagRule[] = [
   ['sameDayRash', hasSeriousRash],
   ['medicineSideEffect', hasMedicineSideEffect],
   ['sameDayRash', hasSystemicSkinSymptoms],
+  ['severalSigns', hasSeveralAcuteSigns],
 ];
