@@ -4,6 +4,7 @@ import { getRoutineDate, toEpochMs } from '@domain/time/zonedTime';
 
 import type { Services } from '@/services/Services';
 import type { Database } from '@/store/database';
+import { getSkinScanKey, indexProgressPhoto } from '@/store/scanRecords';
 import { getSkinAwardKey, type SkinScan } from '@/store/schemas/skinScan';
 
 const DAYS_BETWEEN_SCANS = 7;
@@ -61,6 +62,7 @@ export async function seedSkinScans(
       photoRef,
       isProgressPhoto: photoRef !== null,
     };
+    if (photoRef) await indexProgressPhoto(database, getSkinScanKey(scan));
     await database.skinScans.update(getMonth(date), (scans) => [...scans, scan]);
     await database.activity.awardScanXp(getSkinAwardKey(scan), date);
   }

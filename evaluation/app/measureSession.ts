@@ -78,7 +78,7 @@ export async function measureSession(
   const progressMs = await measureUntilVisible(
     page,
     'Progress',
-    '[aria-label^="Skin score chart"]',
+    'body:has([aria-label^="Skin score chart"]) [aria-label="Take your first photo"]',
   );
   await page.close();
   return { launchMs, progressMs, doneTapMs, lastDoneTapMs, doneTapBytes };

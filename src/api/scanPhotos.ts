@@ -2,7 +2,7 @@ import type { SkinScanKey } from '@/navigation/routes';
 import type { Services } from '@/services/Services';
 import type { Database } from '@/store/database';
 import { DatabaseClosedError } from '@/store/persistence/entryStorage';
-import { updateSkinScan } from '@/store/scanRecords';
+import { indexProgressPhoto, updateSkinScan } from '@/store/scanRecords';
 
 import { runRemoteOperation } from './apiClient';
 
@@ -84,6 +84,7 @@ export async function uploadScanPhoto(
         return uploadedRef;
       },
     );
+    if (isProgressPhoto) await indexProgressPhoto(database, key);
     await updateSkinScan(database, key, () => ({ photoRef, isProgressPhoto }));
     return photoRef;
   } catch (error) {

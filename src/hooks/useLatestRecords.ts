@@ -18,11 +18,10 @@ export function useLatestRecords<Item, Match extends Item>(
   collection: ReadableCollection<Item>,
   isMatch: (item: Item) => item is Match,
   count: number,
-  /** Later partitions are left out. */
-  lastPartitionId?: string,
+  isPartitionSearched: (partitionId: string) => boolean = () => true,
 ): LatestRecords<Match> {
   const { partitionIds, partitions } = useStore(collection.state);
-  const remainingIds = partitionIds.filter((id) => !lastPartitionId || id <= lastPartitionId);
+  const remainingIds = partitionIds.filter(isPartitionSearched);
   const matches: Match[] = [];
   while (matches.length <= count) {
     const items = partitions[remainingIds.at(-1) ?? ''];

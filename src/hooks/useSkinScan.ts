@@ -21,6 +21,6 @@ export function usePreviousSkinScan(scan: FinishedScan): FinishedScan | null | u
   const scansFromThisOne = monthScans.slice(monthScans.indexOf(scan));
   const isEarlier = (other: SkinScan): other is FinishedScan =>
     isFinished(other) && !scansFromThisOne.includes(other);
-  const { items, status } = useLatestRecords(skinScans, isEarlier, 1, month);
+  const { items, status } = useLatestRecords(skinScans, isEarlier, 1, (id) => id <= month);
   return items[0] ?? (status === 'ready' ? null : undefined);
 }

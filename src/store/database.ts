@@ -29,6 +29,8 @@ export interface Database {
   habit: StoredDocument<HabitState>;
   weeklyPlan: StoredDocument<WeeklyPlan | null>;
   skinScans: StoredCollection<SkinScan>;
+  /** By month, the scans whose photo has been saved, so that a search for photos skips other months. */
+  photoScanIds: StoredCollection<string>;
   ingredientScans: StoredCollection<IngredientScan>;
   coachMessages: StoredCollection<CoachMessage>;
   /** The names of the invalid entries that were moved to a backup key since launch. */
@@ -65,6 +67,7 @@ export async function openDatabase(services: StoreServices): Promise<Database> {
     habit,
     weeklyPlan,
     skinScans: openCollection(entries, 'skinScans', skinScanSchema),
+    photoScanIds: openCollection(entries, 'photoScanIds', z.string()),
     ingredientScans: openCollection(entries, 'ingredientScans', ingredientScanSchema),
     coachMessages: openCollection(entries, 'coachMessages', coachMessageSchema),
     corruptNames: entries.corruptNames,

@@ -27,6 +27,14 @@ export function updateSkinScan(
   );
 }
 
+/** Must precede the write that marks the scan's photo as a progress photo. */
+export function indexProgressPhoto(
+  { photoScanIds }: Database,
+  { month, scanId }: SkinScanKey,
+): Promise<void> {
+  return photoScanIds.update(month, (ids) => (ids.includes(scanId) ? ids : [...ids, scanId]));
+}
+
 export function removeSkinScan({ skinScans }: Database, key: SkinScanKey): Promise<void> {
   return skinScans.update(key.month, (scans) => scans.filter(({ id }) => id !== key.scanId));
 }

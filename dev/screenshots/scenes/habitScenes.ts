@@ -117,6 +117,7 @@ const progressScenes: Scene[] = [
       { waitFor: 'Morning routine' },
       ({ storage }) => (storage.beforeRead = throwStorageError),
       OPEN_PROGRESS,
+      { press: '90 days' },
     ],
   },
 ];

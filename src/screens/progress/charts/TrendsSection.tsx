@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { listRoutineChangeDates, selectDailyPoints } from '@domain/progress/scoreSeries';
 import { addDays, listMonths } from '@domain/time/localDate';
@@ -28,14 +29,15 @@ export function TrendsSection(): ReactElement {
   const { routines } = useRegimen();
   const today = useToday();
   const [dayCount, setDayCount] = useState(SHORT_RANGE_DAYS);
-  // The longer range is read at once, so that switching to it shows no loading state.
-  const months = listMonths(addDays(today, 1 - LONG_RANGE_DAYS), today);
+  const range = { startDate: addDays(today, 1 - dayCount), endDate: today };
+  const months = listMonths(range.startDate, today);
+  const hasCheckIns = useStore(activity.checkIns.state).partitionIds.length > 0;
+  const hasScans = useStore(skinScans.state).partitionIds.length > 0;
   const checkIns = usePartitions(activity.checkIns, months);
   const scans = usePartitions(skinScans, months);
   const retiredRoutines = usePartitions(profile.retiredRoutines, months);
   const history = combinePartitions(checkIns, scans, retiredRoutines);
 
-  const range = { startDate: addDays(today, 1 - dayCount), endDate: today };
   const changeDates = listRoutineChangeDates(
     [...retiredRoutines.items, routines.AM, routines.PM],
     range,
@@ -49,7 +51,7 @@ export function TrendsSection(): ReactElement {
 
   return (
     <Section title="Trends">
-      {feelPoints.length + scorePoints.length > 0 && (
+      {(hasCheckIns || hasScans) && (
         <SegmentedControl
           accessibilityLabel="Chart range"
           options={RANGE_OPTIONS}

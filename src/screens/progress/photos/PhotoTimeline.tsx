@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { ProBadge } from '@/components/Badge';
 import { Button } from '@/components/Button';
@@ -41,10 +42,16 @@ function EmptyTimeline({ isPro }: { isPro: boolean }): ReactElement {
 
 /** Saved photos stay viewable after Pro has ended. */
 export function PhotoTimeline(): ReactElement {
-  const { skinScans } = useDatabase();
+  const { skinScans, photoScanIds } = useDatabase();
+  const photoMonths = useStore(photoScanIds.state).partitionIds;
   const isPro = useIsPro();
   const [count, setCount] = useState(PAGE_SIZE);
-  const { items, status, hasMore, retry } = useLatestRecords(skinScans, hasProgressPhoto, count);
+  const { items, status, hasMore, retry } = useLatestRecords(
+    skinScans,
+    hasProgressPhoto,
+    count,
+    (month) => photoMonths.includes(month),
+  );
   const isEmpty = items.length === 0;
   return (
     <Section title="Progress photos" trailing={isEmpty && !isPro && <ProBadge />}>
