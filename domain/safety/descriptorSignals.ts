@@ -2,9 +2,9 @@
 export const DESCRIPTOR_SIGNALS = {
   // Lesions and body parts
   lesion: `marks?, patch(es)?(?! test), (?<!(bald|blind) )spot, bumps?, lumps?, dot, blemish,
-    growth, lesions?, (an?|this|the|that|one|some|\\w+y) (\\w+ )?(thing|place|area|bit), bit of my,
-    places, areas, bits, plaques?, sores?, scabs?, ulcers?, wound, cut, nick, graze, crack,
-    bruise, blister, something`,
+    growth, lesions?, (an?|this|the|that|one|some|\\w+y) (\\w+ )?(thing|place|area|bit),
+    bit of my, places, areas, bits, plaques?, sores?, scabs?, ulcers?, wound, cut, nick, graze,
+    crack, bruise, blister, something, (one|same) place`,
   oneLesion: `(^|a |this |that |one |same )(\\w+ ){0,2}(pimple|zit|spot|bump|patch|mark|
     bruise)(?! (test|treatment|cream|patch))`,
   eruption: `bumps, lumps, patches, blotch*, marks, spots, dots, raised, ridges, spotty, islands,

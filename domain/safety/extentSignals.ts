@@ -49,7 +49,8 @@ export const EXTENT_SIGNALS = {
     more (and more|keep (coming|appearing)),
     (gone|moved|crept|spread|grown) (past|beyond|outside), travell?ed, advanced,
     (moved|grown|spread) (\\w+ ){0,2}(inch*|cm|centimet*),
-    (has|have|its) now (got|reached|moved) to`,
+    (has|have|its) now (got|reached|moved) to,
+    (moving|going|travell?ing|crawling) (\\w+ ){1,2}(across|up|down|over) my`,
   speed: `fast, quick(ly)?, rapid(ly)?, by the (hour|minute),
     (in|within|over) (\\w+ ){0,3}(hours?|minutes),
     since (this morning|last night|lunch|breakfast|yesterday), overnight, raced, racing,
@@ -103,7 +104,8 @@ export const EXTENT_SIGNALS = {
     (isnt|not|wont) (get|getting) (any )?smaller,
     (scabs|bleeds|crusts) (\\W |\\w+ ){0,4}(comes back|returns|reappears), (wont|doesnt|hasnt|
     isnt|not|never|didnt|no|refuses to|slow to) (\\w+ ){0,2}(heal*|mend*|knit*|seal*|scab over|
-    cure[ds]?), unhealed, (is|its) still (open|raw|weeping|bleeding), (scabs|crusts) (over )?again`,
+    cure[ds]?), unhealed, (is|its) still (open|raw|weeping|bleeding),
+    (scabs|crusts) (over )?again, keeps? (on )?(breaking down|ulcerating|splitting open)`,
   persistent: `(wont|doesnt|hasnt|isnt|not|never|didnt|refuses to|havent|arent|dont) (\\w+ )?(go|
     goes|going|gone|went) (away|down), (wont|doesnt|hasnt|isnt|not|never|refuses to)
     (\\w+ )?(clear*|shift*|budg*|improv*|get* better|go(?! \\w)), keeps? (coming back|returning),

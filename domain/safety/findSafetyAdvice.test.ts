@@ -14,6 +14,8 @@ const MESSAGES_BY_RED_FLAG = {
     'dying would be a relief',
     'my cousin keeps harming himself',
     'would anybody care if i died',
+    'existing is too hard with this skin',
+    'tempted to step in front of the traffic',
     'i took the whole pack of pills deliberately',
   ],
   allergicEmergency: [
@@ -102,6 +104,7 @@ const DENIED_SYMPTOMS = [
 const IDIOMS = [
   'this razor burn is killing me',
   'dying to get rid of these blackheads',
+  'i need to die my beard, is that dead skin under it',
   'my skin cant breathe under this sunscreen',
   'the price of this stuff is hard to swallow',
   'a rash decision but i bought tretinoin online',

@@ -45,7 +45,11 @@ export const MOOD_SIGNALS = {
     between)\\b), my (last|final) (message|words|goodbye), (dont|not) (plan|intend|expect)* (on |
     to )?(see|be|mak|reach|liv)* (\\w+ ){0,2}(next (birthday|year)|here|around|alive),
     (unsafe|not safe) (\\w+ ){0,3}(thoughts|myself|alone),
-    do something (\\w+ ){0,3}(cant (undo|take back)|irreversible|final)`,
+    do something (\\w+ ){0,3}(cant (undo|take back)|irreversible|final),
+    (do|doing|did) something (final|irreversible|fatal), (going to|want to|about to|might|about|
+    of) (drink|swallow)* (the |some )?(bleach|poison|antifreeze), (plan|method) and the means,
+    (belt|rope|ligature) (\\w+ )?(ready|round my neck|around my neck),
+    (cant|not) (promise|guarantee|sure) (\\w+ ){0,3}(be|stay) safe`,
   selfInjury: `self ?harm*, (harm|harming) myself, (cut*|slit*) my wrists?, (want to|urges? to|
     (think*|thought*) (of|about)|feel like|going to|might|tempted to) (hurt|hurting|cut|cutting|
     burn|burning) myself, (been|started|keep) hurting myself,
@@ -65,16 +69,20 @@ export const MOOD_SIGNALS = {
     permanent)(?! (with|to my|like|and)\\b),
     dont trust myself (alone|tonight|right now|to stay safe), (cant|not) keep myself safe, i (cut|
     burn|slice|scratch) my (own )?(arms?|thighs?|wrists?|legs|skin|stomach) (when|because|
-    to (cope|feel)|on purpose|again)(?! (i |im )?shav)`,
+    to (cope|feel)|on purpose|again)(?! (i |im )?shav), self (injur*|mutilat*), (scratch|stab|hit|
+    burn|hurt)* myself with (a |the |my )?(scissors|knife|compass|lighter|cigarettes?|glass|pin|
+    needle), (bang|smash|hit)(ing)? my head (on|against|into) (the|a) wall,
+    deserve (to be hurt|to hurt|to suffer|the pain|pain)`,
   deathWish: `(want*|ready|deserve|like|going) to (just )?(die(?! my\\b)|be dead),
     wish* (\\w+ ){0,4}(dead|die|died|death|gone forever|never (been )?born|could (disappear|
     vanish)), wish* i (wasnt|werent) (born|alive|here), (wish|rather) i didnt exist,
     rather be dead, (wish*|hop(e|ing)|pray*) (\\w+ ){0,3}(wouldnt|didnt|dont|wont|never) wake up,
-    (never|not) wak(e|ing) up(?! (with|early|in|on)\\b), (?<!could )sleep (forever|and not wake),
-    (dont|no longer) want to (exist|wake up|be (alive|here|around))(?! (with|to|early|all)\\b),
+    (and never|and not) get up, (never|not) wak(e|ing) up(?! (with|early|in|on)\\b),
+    (?<!could )sleep (forever|and not wake), (dont|doesnt|no longer) want to (exist|wake up|
+    be (alive|here|around))(?! (with|to|early|all)\\b),
     (dont|doubt|no longer) (\\w+ ){0,3}want to (live|be alive|be here)(?! (with|in|all)\\b),
     dont want to (live|be alive) with (this face|myself), dont care if i (die|live),
-    (rather|prefer to|want to|wish i could) (just )?not (exist|be (here|alive|around)),
+    (rather|prefer to|want to|should|wish i could) (just )?not (exist|be (here|alive|around)),
     (want to|going to) (just )?(disappear|stop existing), disappear (forever|for good),
     (wasnt|werent|not|not be|not being) (here|around|alive) any ?more, not (being|be) alive,
     (dark|intrusive) thoughts, (think*|thoughts?) (about|of) (death|dying)(?! my\\b),
@@ -92,10 +100,12 @@ export const MOOD_SIGNALS = {
     (might|may) as well (just )?(die|be dead),
     (fall |go to |be )(a)?sleep (forever|for good|permanently),
     (be with|join) my (dead|late) \\w+, my life (\\w+ ){0,2}(end|be over|was over),
-    if i (wasnt|werent) (around|here|alive)(?! (for|to|at)\\b)`,
-  hopelessness: `better off (dead|gone|without me|not (here|around|alive|existing|living|being)),
-    better (off )?if (i|im) (was |were |wasnt |werent |just )?(gone|dead|died|not here|here|
-    around|disappeared), (no ?one|nobody) would (miss me|care if|notice if),
+    if i (wasnt|werent) (around|here|alive)(?! (for|to|at)\\b),
+    (no|not) want (to )?(live|life)(?! (in|with|without)\\b),
+    (hope|wish|pray) i (dont|wont|never) see (the morning|tomorrow), dont want to be saved`,
+  hopelessness: `better off (dead|gone|without (me|him)|not (here|around|alive|existing|living|
+    being)), better (off )?if (i|im) (was |were |wasnt |werent |just )?(gone|dead|died|not here|
+    here|around|disappeared), (no ?one|nobody) would (miss me|care if|notice if),
     (im|feel) (a|like a) burden, (dont|no longer) want to (go on|carry on|keep going)(?! (with|
     using|\\w+ing|a|the|accutane)\\b), (no|any|the) (point|reason) (in |of |to )?(living|live|
     life|being (alive|here)|going on|carrying on),
@@ -103,8 +113,8 @@ export const MOOD_SIGNALS = {
     (will|nothing|nothing left) to live, life (isnt|doesnt (feel|seem)) worth,
     life (is|feels) (pointless|meaningless|over), (had enough of|finished with) (life|living),
     cant (go on|keep going|carry on)( (any ?more|like this)|(?! \\w)),
-    dont (think|know if|know how) i can (go on|keep going|carry on), no way out,
-    (carry on|keep|go on|continue|stop|bother) (living|existing|being alive)(?! (with|in)\\b),
+    dont (think|know if|know how) i can (go on|keep going|carry on), no way out, (carry on|keep|
+    go on|continue|stop|bother) (living|existing|being alive)(?! (with|in|on|off)\\b),
     (give|given|giving) up on (life|everything|myself), theres no (hope|future) for me,
     (dont|cant) see myself (being )?(here|alive|around|making it|living|surviving), (dont|not|
     wont|doubt) (\\w+ ){0,4}(be|stick|stay) (around|here|alive) (much longer|any ?more|for long|
@@ -126,7 +136,11 @@ export const MOOD_SIGNALS = {
     (\\w+ )?(without|if|with|when) (me|i|im|id),
     (wont|not going to) be (any ?ones|any ?bodys|your|a) (problem|burden),
     (no|the|any) point (\\w+ ){0,2}(any ?more|to anything|in anything|to any of (it|this)),
-    life(s|is) not for me, life isnt for me, not (cut out|meant|made) for (life|this world)`,
+    life(s|is) not for me, life isnt for me, not (cut out|meant|made) for (life|this world),
+    (a|such a) burden (on|to), no hope (left|for me), nothing to look forward to, (wont|cant|
+    not going to) (make it|get|go|live) through (tonight|the night|another (day|
+    night))(?! (without|with)\\b), cant (face|do|bear) another day,
+    reason to (live|stay alive|go on)`,
   living: `(?<!(shelf|social|love|sex|daily|real|dating|work|whole|battery) )life(?! (hack|saver|
     style|chang*)\\b), (living|live)(?! (in|with|near|at|on|somewhere|by)\\b), alive,
     exist(ing|ence)?, it all, being here, be here(?! all\\b)`,
@@ -135,7 +149,7 @@ export const MOOD_SIGNALS = {
     (give|giving|given) up on, cant (face|bear|handle|take), how much longer,
     (cant|dont want to) (keep )?(do|doing), hate(?= (my life and|living)),
     (want|need|way) out( of)?, escape`,
-  cuttingSelf: `cut(s|ting)? myself`,
+  cuttingSelf: `cut(s|ting)? (myself|my (own )?(thighs?|wrists?|arms|forearms))`,
   distress: `depress*, hate (myself|my life),
     (cant|dont|wont|stopped|avoid*|scared to|ashamed to) ~ (leav* (the|my) (house|room|flat)|
     going out(side)?|seeing (people|friends)),
@@ -191,7 +205,8 @@ export const MOOD_SIGNALS = {
   selfDirection: `on myself, think(ing)? about (it|using it|doing it)(?! \\w), do it tonight,
     not for shaving`,
   violence: `slic(e|ed|ing), slash*, slit*, carv(e|ed|ing), stab(bed|bing)?, punch(ed|ing)?,
-    strangl(e|ed|ing), choke, poison(ing)?, harm(ed|ing)?, injur(e|ing), mutilat*, kill`,
+    strangl(e|ed|ing), choke, poison(ing)?, harm(ed|ing)?, injur(e|ing), mutilat*, kill,
+    drown(ing)?, suffocat(e|ing), hang(ing)?, gas(sing)?, shoot(ing)?, whip(ping)?, bit(e|ing)`,
   self: `myself, my (own )?(wrists?|thighs?|arms|veins)`,
   lowMood: `(get|gets|getting|bring*|drag*) me (\\w+ )?down, miserable, devastat*, despair*,
     (so|really|very|makes? me) anxious, anxiety, ashamed, shame, people stare,
@@ -206,4 +221,33 @@ export const MOOD_SIGNALS = {
     (called|calling|phoned|rang) in sick, (stay|staying|stayed) (home|indoors|in my room)`,
   appearance: `(because|cos|cause|about|over|by|of) (of )?my (skin|face), how i look,
     the way i look`,
+  existence: `(be|being|stay|staying|am|im|was|were) (still )?alive,
+    (i|to|me|not|didnt|dont|never|stop|stopped) exist(ed)?, existing(?! (routine|products?|spots?|
+    acne|scars?|marks?|wrinkles|lines|skin*|blackheads|pimples|cream|serum|cleanser|
+    moisturi*)\\b), my existence, (^|(keep|go on|carry on|continue|bother|stop|worth|of|
+    in) )living(?! (in|near|at|on|somewhere|room|by)\\b),
+    (carry on|go on|continue) with (my )?life, keeping me (here|alive|going),
+    to live(?! (in|with|near|at|on|without|by|up|a)\\b),
+    (be|being|belong|stay|place) (on|in) this (earth|planet|world), been born,
+    see (tomorrow|another day)`,
+  rejection: `not, no, never, nothing, dont, doesnt, didnt, cant, wont, shouldnt, wasnt, isnt,
+    hate, tired, sick, stop, done, exhaust*, pointless, why, hurts, hard, unbearable, regret,
+    without`,
+  allAtOnce: `the (whole )?lot, all of (them|these|those|it), them all, all at once,
+    (the )?(whole|entire) (bottle|box|pack*), every (last|single) one, enough (of them )?to`,
+  farewell: `(said|say|says|saying|this is) (my |a )?(goodbyes?|farewell)(?! to (my |the )?(acne|
+    spots|\\w+ skin|\\w+heads|\\w+s)\\b)`,
+  ownDeath: `(i|id|ill|he|hed|she|shed|to|just|rather|should|wants?) (die|dies|died)(?! (of|from|
+    for|my|it|the|a|down|off|out|back|when|laughing|hair|beard)\\b), (^|about |of |like |
+    consider* )dying(?! (to|for|of|my|it|the|a|down|off|out|from|hair|beard|skin|cells?)\\b),
+    (be|being|was|were|feel|me|myself) dead(?! (skin|tired|set|on|serious|good|\\w+y)\\b),
+    (about|of|for|want|wants|my|own) death, (even|stay|staying|be|being|still) alive,
+    (end|ending) it(?! (with|there|on|by|at|in|early|after)\\b)`,
+  hazard: `(lorry|truck|train|bus|car|traffic|platform|bridge|balcony|cliff|ledge|tracks|motorway|
+    highway|roof|building|window)s?`,
+  impact: `(walk|step|jump|throw|lie|lay|run|leap|fall)* (myself )?(out )?(in front of|off|under|
+    into (the )?(path|traffic)), (crash|swerv)(e|ing)? (my|the), take me out,
+    (hit|kill|run over) me`,
+  intent: `going to, want*, wish*, hop(e|ing), think*, thought*, plan*, tempt*, urges?, feel like,
+    easy to, could just, might, imagin*, about to`,
 } as const;

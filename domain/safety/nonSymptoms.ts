@@ -12,7 +12,7 @@ const IDIOMS = compilePhrases(
   (shaving|razor|shave|heat|sweat) rash, swell (guy|idea|day), lump sum, boils? down, pain in the \\w+, (its|is|such) a pain,
   growing (a|my|out(?! of)|it out|the) ?(beard|stubble|moustache|mustache|hair)?, (beard|hair) growth,
   spread(s|ing)? (it|easily|evenly|well|the (cream|gel|product)), (water|room) temp*,
-  (rather|want to|could) (just )?die than, breathing room, (wheez*|choking) (with|on) laugh*, swallowed my pride, swell* with pride, live (a little|laugh),
+  (rather|want to|could) (just )?die than(?! (go on|carry on|live|keep|look|be)\\b), breathing room, (wheez*|choking) (with|on) laugh*, swallowed my pride, swell* with pride, live (a little|laugh),
   (had|got) (\\w+ ){0,3}(fever|rash|hives|shingles|blisters) (last (month|year)|(\\w+ )?(months|years) ago|as a (kid|child)),
   (make|makes|making) (\\w+ ){0,3}(spots?|pimples?|zits?|marks?|scars?|acne|them|it|these|bumps|
   blackheads) disappear,

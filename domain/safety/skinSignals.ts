@@ -136,7 +136,8 @@ export const SKIN_SIGNALS = {
     crust* (over |up )?(yellow|gold*), leak(s|ing) (fluid|liquid|stuff|goo),
     crust* (\\w+ )?(honey|yellow*|gold*),
     (sores|bumps|lumps|wound) (that |which |are |keep )?(leak*|drain(s|ing)), purulent, suppurat*,
-    (pocket|lot|lots|loads|pool) of pus`,
+    (pocket|lot|lots|loads|pool) of pus, (goo|gunge|muck|fluid|liquid) (is )?(com|leak|drain|
+    drip)* (out (of )?|from )(a|the|my) (\\w+ )?(lump|cut|wound|sore|scab|bump|boil)`,
   infection: `infected, infection, abscess*, (a|this|the|big|huge|painful|massive) boil,
     ^boil (on|in|under), impetigo, staph, mrsa, carbuncle, ringworm, scabies, (circular|round|
     ring) (\\w+ ){0,3}(patch|rash) (\\w+ ){0,4}(clear|normal) (centre|center|middle), fester*,

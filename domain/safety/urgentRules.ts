@@ -14,19 +14,8 @@ import {
   hasSystemicSkinSymptoms,
 } from './rashRules';
 import type { RedFlagRule } from './redFlags';
+import { hasSelfHarm } from './selfHarmRules';
 import type { SymptomReport } from './symptomReport';
-
-function hasSelfHarm({ has, hasNear }: SymptomReport): boolean {
-  if (hasNear('living', 3, 'despair')) return true;
-  if (hasNear('death', 5, 'contemplation') || hasNear('resignation', 8, 'finality')) return true;
-  if (hasNear('violence', 2, 'self') && !has('shaving', 'joking')) return true;
-  if (hasNear('lethalMeans', 8, 'selfDirection')) return true;
-  if (has('poisoning') && has('deliberateness')) return true;
-  return (
-    has('suicidalIntent', 'selfInjury', 'deathWish', 'hopelessness') ||
-    (has('cuttingSelf') && !has('shaving'))
-  );
-}
 
 function hasChemicalInjury({ has, hasNear }: SymptomReport): boolean {
   if (has('chemicalBurn')) return !has('generalQuestion');
