@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { createFirebaseBackend } from '@/services/backend/firebaseBackend';
 import { deviceClock } from '@/services/clock/deviceClock';
@@ -31,9 +32,17 @@ function createPreviewServices(): DevServices {
 
 function PreviewApp(): ReactElement {
   const [services] = useState(createPreviewServices);
-  return <DevApp services={services} />;
+  return (
+    <View style={styles.phone}>
+      <DevApp services={services} />
+    </View>
+  );
 }
 
 export function Root(): ReactElement {
   return window.location.search === '?scenes' ? <SceneHost /> : <PreviewApp />;
 }
+
+const styles = StyleSheet.create({
+  phone: { flex: 1, width: '100%', maxWidth: 430, alignSelf: 'center', overflow: 'hidden' },
+});

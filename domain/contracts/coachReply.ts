@@ -53,5 +53,3 @@ export const coachReplyResponseSchema = z.object({
   /** Follow-up questions, each worded as a message that the user can send. */
   suggestions: z.array(z.string()),
 });
-
-export type EscalationLevel = (typeof ESCALATION_LEVELS)[number];

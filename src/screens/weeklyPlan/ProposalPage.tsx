@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { formatCount } from '@domain/text/phrases';
-
 import { Button } from '@/components/Button';
 import { ScreenHeading } from '@/components/Heading';
 import { NavigationBar } from '@/components/NavigationBar';
@@ -22,6 +20,9 @@ import { acceptPlan, declinePlan } from '@/store/weeklyPlanState';
 
 import { CheckInWeek } from './CheckInWeek';
 import { CurrentRoutines } from './CurrentRoutines';
+
+/** By the number of changes. */
+const TITLES = ['No changes needed.', 'One change to try.', 'Two changes to try.'];
 
 interface ProposalPageProps {
   plan: WeeklyPlan;
@@ -68,11 +69,7 @@ export function ProposalPage({ plan, tapGuard }: ProposalPageProps): ReactElemen
       <Stack gap="lg">
         <ScreenHeading
           label={`Week of ${formatDate(weekStart, 'medium')}`}
-          title={
-            changes.length === 0
-              ? 'No changes needed.'
-              : `${formatCount(changes.length, 'change')} to try.`
-          }
+          title={TITLES[changes.length] ?? 'Changes to try.'}
         />
         <Reveal>
           <CheckInWeek endDate={plan.proposedDate} checkIns={checkIns} summary={summary} />
