@@ -88,11 +88,11 @@ function respondToConcern(week: Week, kind: ConcernKind, evidence: string): Prop
 
   const isTolerated = (activeId: ActiveId): boolean =>
     !canIrritate(activeId) || !hasSignal(week, 'dryness');
-  const helpers = week.treatments.filter(({ activeId }) =>
+  const matchingTreatments = week.treatments.filter(({ activeId }) =>
     ACTIVES[activeId].helpsWith.includes(kind),
   );
-  if (helpers.some(isBelowMaximum)) {
-    return helpers
+  if (matchingTreatments.some(isBelowMaximum)) {
+    return matchingTreatments
       .filter(({ activeId }) => isTolerated(activeId))
       .flatMap((treatment) =>
         proposeIncrease(week, treatment, `${evidence}, and you’re tolerating this treatment well.`),
@@ -100,8 +100,8 @@ function respondToConcern(week: Week, kind: ConcernKind, evidence: string): Prop
   }
 
   const { activeId, benefit } = REMEDIES[kind];
-  const isAlreadyUsed = helpers.some((treatment) => treatment.activeId === activeId);
-  if (isAlreadyUsed || !isTolerated(activeId) || helpers.some(isOftenSkipped)) return [];
+  const isAlreadyUsed = matchingTreatments.some((treatment) => treatment.activeId === activeId);
+  if (isAlreadyUsed || !isTolerated(activeId) || matchingTreatments.some(isOftenSkipped)) return [];
   return proposeNewActive(week, activeId, `${evidence}, and ${benefit}.`);
 }
 

@@ -26,7 +26,7 @@ export function PickRow({ pick, stepType, isMain }: PickRowProps): ReactElement 
       <ProductArtwork form={pick.form} stepType={stepType} size={isMain ? 56 : 44} />
       <Stack isFlexible>
         <Text variant="captionStrong" color="textSecondary">
-          {pick.brand}
+          {`${pick.brand} · ${BUDGET_LABELS[pick.tier]}`}
         </Text>
         <Text variant={isMain ? 'calloutStrong' : 'small'}>{pick.name}</Text>
         {isMain && (
@@ -36,9 +36,9 @@ export function PickRow({ pick, stepType, isMain }: PickRowProps): ReactElement 
         )}
       </Stack>
       <Stack align="flex-end">
-        <Text variant="cardTitle">{`~${formatApproximatePrice(pick.approxPrice, pick.currency)}`}</Text>
+        <Text variant="cardTitle">{formatApproximatePrice(pick.approxPrice, pick.currency)}</Text>
         <Text variant="caption" color="textSecondary">
-          {BUDGET_LABELS[pick.tier]}
+          approx.
         </Text>
       </Stack>
     </Row>

@@ -26,7 +26,7 @@ export const QUESTIONS = [
   {
     id: 'budget',
     title: 'What do you want to spend?',
-    reason: 'The steps are the same at every price.',
+    reason: 'There are good products at every price.',
   },
   {
     id: 'reminder',

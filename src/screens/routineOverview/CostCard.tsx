@@ -26,10 +26,9 @@ export function CostCard(): ReactElement | null {
             {`${formatCount(new Set(picks.map(({ id }) => id)).size, 'product')} to buy for morning and evening, at approximate US prices.`}
           </Text>
         </Stack>
-        <Text
-          variant="title"
-          color="accentText"
-        >{`~${formatApproximatePrice(getRoutineCost(stepsToBuy), picks[0].currency)}`}</Text>
+        <Text variant="title" color="accentText">
+          {formatApproximatePrice(getRoutineCost(stepsToBuy), picks[0].currency)}
+        </Text>
       </Row>
     </Card>
   );

@@ -60,7 +60,7 @@ export function RoutineOverviewScreen({
     >
       <ScreenHeading
         label={isComplete ? 'Done today' : `About ${formatDuration(durationSeconds)}`}
-        title={`Your ${PERIOD_LABELS[period].toLowerCase()}, in ${NUMBER_WORDS[steps.length]} steps`}
+        title={`Your ${PERIOD_LABELS[period].toLowerCase()},\nin ${NUMBER_WORDS[steps.length]} steps`}
         trailing={<PeriodArtwork period={period} size={72} />}
       />
       <Stack gap="md">

@@ -60,8 +60,8 @@ export function TodayScreen(): ReactElement {
             </Reveal>
           ))}
           {isShortWindow && streakCard}
-          <WeeklyPlanPrompt />
           <CheckInPrompt />
+          <WeeklyPlanPrompt />
         </Stack>
       </Stack>
     </Screen>
