@@ -11,7 +11,6 @@ import {
   createFakeServices,
   expectText,
   launchApp,
-  launchAsUser,
   press,
   restartApp,
   seedUser,
