@@ -44,5 +44,5 @@ export function Root(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  phone: { flex: 1, width: '100%', maxWidth: 430, alignSelf: 'center', overflow: 'hidden' },
+  phone: { flex: 1, width: '100%', maxWidth: 430, marginHorizontal: 'auto', overflow: 'hidden' },
 });
