@@ -9,7 +9,7 @@ export const MAX_NOTE_LENGTH = 500;
 /** The word for each feel score, from 1 at index 0 to 5 at index 4. */
 export const FEEL_LABELS = ['Rough', 'Not great', 'Okay', 'Good', 'Great'] as const;
 
-/** A check-in without its note, which never leaves the device. */
+/** A check-in without its note, which is never sent to the server. */
 export const checkInSummarySchema = z.object({
   date: localDateSchema,
   feelScore: z.int().check(z.gte(1), z.lte(5)),
